@@ -1,0 +1,5 @@
+export type HapticFeedback = 'lock' | 'unlock' | 'rejection';
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): Promise<void>;
+}
