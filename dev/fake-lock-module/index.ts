@@ -1,0 +1,4 @@
+export { getDeadlineMs } from './deadlines';
+export { FakeLockModule } from './fake-lock-module';
+export { LAUNCHABLE_APPS, PACKAGE_NAMES } from './packages';
+export { type DeviceClock, type FakeLockModuleState, getActiveLock } from './state';

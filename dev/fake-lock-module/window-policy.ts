@@ -1,0 +1,21 @@
+import { OVERLAY_HIDING_PACKAGES, PACKAGE_NAMES, TRANSIENT_PACKAGES } from './packages';
+import { type FakeLockModuleState, getActiveLock } from './state';
+
+export type WindowAction = 'none' | 'hideOverlay' | 'showOverlay' | 'goHome';
+
+export function decideWindowAction(
+  state: FakeLockModuleState,
+  packageName: string,
+  elapsedRealtimeMs: number,
+): WindowAction {
+  if (TRANSIENT_PACKAGES.includes(packageName)) return 'none';
+
+  const lock = getActiveLock(state);
+  if (!lock || !state.protection.accessibility) return 'hideOverlay';
+  if (lock.exemptPackages.includes(packageName)) return 'hideOverlay';
+
+  const isSettingsAllowed = elapsedRealtimeMs < state.settingsAllowedUntilElapsedMs;
+  if (packageName === PACKAGE_NAMES.settings && isSettingsAllowed) return 'hideOverlay';
+  if (OVERLAY_HIDING_PACKAGES.includes(packageName) || !state.protection.overlay) return 'goHome';
+  return 'showOverlay';
+}
