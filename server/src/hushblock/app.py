@@ -1,0 +1,48 @@
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from hushblock.api import API_TITLE, API_VERSION, api_router
+from hushblock.clock import Clock, get_utc_now
+from hushblock.context import create_context
+from hushblock.error_handlers import register_error_handlers
+from hushblock.jobs.registry import ALL_JOBS
+from hushblock.jobs.runner import Job, schedule_jobs
+from hushblock.middleware.body_size_limit import BodySizeLimitMiddleware
+from hushblock.settings import Settings
+
+
+def create_app(
+    settings: Settings | None = None, clock: Clock = get_utc_now, jobs: Sequence[Job] = ALL_JOBS
+) -> FastAPI:
+    context = create_context(settings or Settings(), clock)
+
+    @asynccontextmanager
+    async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        with schedule_jobs(jobs, context):
+            yield
+        await context.engine.dispose()
+
+    # The interactive documentation pages are disabled because they load scripts from a CDN.
+    app = FastAPI(
+        title=API_TITLE, version=API_VERSION, lifespan=lifespan, docs_url=None, redoc_url=None
+    )
+    app.state.context = context
+    app.include_router(api_router)
+    register_error_handlers(app)
+    register_middleware(app, context.settings)
+    return app
+
+
+def register_middleware(app: FastAPI, settings: Settings) -> None:
+    """The middleware that is added last is the outermost."""
+    app.add_middleware(BodySizeLimitMiddleware)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["ETag", "Retry-After"],
+    )

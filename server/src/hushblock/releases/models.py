@@ -1,0 +1,35 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import Index
+from sqlmodel import Field
+
+from hushblock.tables import OrganisationRecord, Record
+
+
+class BulkRelease(OrganisationRecord, table=True):
+    """Releases every lock in its scope that started before `issued_at`, whenever it is uploaded.
+
+    `block_id` and `roster_id` each narrow the scope. With neither, it is the whole organisation.
+    """
+
+    __tablename__ = "bulk_release"
+    __table_args__ = (Index(None, "organisation_id", "issued_at"),)
+
+    block_id: UUID | None = Field(default=None, foreign_key="block.id", ondelete="CASCADE")
+    roster_id: UUID | None = Field(default=None, foreign_key="roster.id", ondelete="CASCADE")
+    issued_by: UUID | None = Field(foreign_key="member.id", ondelete="SET NULL", index=True)
+    issued_at: datetime
+
+
+class ReleaseCommand(Record, table=True):
+    __tablename__ = "release_command"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    lock_session_id: UUID = Field(foreign_key="lock_session.id", ondelete="CASCADE", unique=True)
+    bulk_release_id: UUID | None = Field(
+        default=None, foreign_key="bulk_release.id", ondelete="SET NULL", index=True
+    )
+    issued_by: UUID | None = Field(foreign_key="member.id", ondelete="SET NULL", index=True)
+    issued_at: datetime
+    delivered_at: datetime | None = None
