@@ -32,4 +32,6 @@ export interface Adapters {
 export interface AppConfig {
   serverUrl: string;
   appVersion: string;
+  /** As administrators see it, for example `Android 15`. */
+  platformVersion: string;
 }

@@ -25,6 +25,8 @@ export interface LockEnd {
 
 export interface LockStatus {
   lockSessionId: string;
+  /** As passed to `startLock`, so that a lock session lost from storage can be rebuilt. */
+  request: LockRequest;
   interrupted: boolean;
   clockChanged: boolean;
   /** Time to the earlier of the wall-clock and elapsed-time deadlines; 0 once ended. */
