@@ -1,0 +1,13 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+const serverUrl = process.env.SERVER_URL ?? 'http://localhost:8000';
+
+export default defineConfig({
+  base: '/panel/',
+  plugins: [react()],
+  // The server's content security policy does not allow fonts from data: URLs.
+  build: { assetsInlineLimit: 0 },
+  // The API and the sign-in page share the panel's origin, as in production, so cookies work.
+  server: { proxy: { '^(?!/panel/)': { target: serverUrl } } },
+});
