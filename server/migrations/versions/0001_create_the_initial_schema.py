@@ -70,10 +70,11 @@ def upgrade() -> None:
     )
     op.create_table(
         "rate_limit_counter",
-        sa.Column("key_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("subject_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("limit_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counter")),
+        sa.PrimaryKeyConstraint("subject_hash", "limit_name", name=op.f("pk_rate_limit_counter")),
     )
     op.create_table(
         "sign_in_code",
@@ -551,6 +552,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("is_end_estimated", sa.Boolean(), nullable=False),
+        sa.Column("reported_active_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column(
             "start_method",
             sa.Enum(
@@ -586,7 +588,8 @@ def upgrade() -> None:
             name=op.f("ck_lock_session_end_has_reason"),
         ),
         sa.CheckConstraint(
-            "ended_at >= started_at", name=op.f("ck_lock_session_end_not_before_start")
+            "ended_at BETWEEN started_at AND hard_end_at",
+            name=op.f("ck_lock_session_end_within_limits"),
         ),
         sa.CheckConstraint(
             "ended_at IS NOT NULL OR NOT is_end_estimated",
@@ -619,11 +622,17 @@ def upgrade() -> None:
     op.create_index(
         "ix_lock_session_active",
         "lock_session",
-        ["organisation_id"],
+        ["organisation_id", "member_id"],
         unique=False,
         postgresql_where=sa.text("ended_at IS NULL"),
     )
-    op.create_index(op.f("ix_lock_session_block_id"), "lock_session", ["block_id"], unique=False)
+    op.create_index(
+        op.f("ix_lock_session_block_id_started_at"),
+        "lock_session",
+        ["block_id", "started_at"],
+        unique=False,
+        postgresql_include=["device_id", "ended_at"],
+    )
     op.create_index(
         op.f("ix_lock_session_member_id_started_at"),
         "lock_session",
@@ -635,6 +644,7 @@ def upgrade() -> None:
         "lock_session",
         ["organisation_id", "started_at"],
         unique=False,
+        postgresql_include=["device_id", "ended_at"],
     )
     op.create_table(
         "release_command",
@@ -648,7 +658,7 @@ def upgrade() -> None:
             ["bulk_release_id"],
             ["bulk_release.id"],
             name=op.f("fk_release_command_bulk_release_id"),
-            ondelete="SET NULL",
+            ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
             ["issued_by"],
@@ -663,7 +673,12 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_release_command")),
-        sa.UniqueConstraint("lock_session_id", name=op.f("uq_release_command_lock_session_id")),
+        sa.UniqueConstraint(
+            "lock_session_id",
+            "bulk_release_id",
+            name=op.f("uq_release_command_lock_session_id_bulk_release_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
     )
     op.create_index(
         op.f("ix_release_command_bulk_release_id"),
@@ -683,9 +698,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_release_command_issued_by"), table_name="release_command")
     op.drop_index(op.f("ix_release_command_bulk_release_id"), table_name="release_command")
     op.drop_table("release_command")
-    op.drop_index(op.f("ix_lock_session_organisation_id_started_at"), table_name="lock_session")
+    op.drop_index(
+        op.f("ix_lock_session_organisation_id_started_at"),
+        table_name="lock_session",
+        postgresql_include=["device_id", "ended_at"],
+    )
     op.drop_index(op.f("ix_lock_session_member_id_started_at"), table_name="lock_session")
-    op.drop_index(op.f("ix_lock_session_block_id"), table_name="lock_session")
+    op.drop_index(
+        op.f("ix_lock_session_block_id_started_at"),
+        table_name="lock_session",
+        postgresql_include=["device_id", "ended_at"],
+    )
     op.drop_index(
         "ix_lock_session_active",
         table_name="lock_session",
