@@ -20,9 +20,10 @@ function measureLockedMs({ checkpoint, clockChanged, request }: Lock, clock: Dev
   if (clock.getBootCount() === checkpoint.bootCount) {
     return checkpoint.lockedMs + clock.getElapsedRealtimeMs() - checkpoint.elapsedRealtimeMs;
   }
+  const runningMs = checkpoint.lockedMs + clock.getElapsedRealtimeMs();
   // Only the wall clock spans a reboot, and it is unusable once it has been changed.
-  if (clockChanged) return checkpoint.lockedMs;
-  return Math.max(checkpoint.lockedMs, clock.getWallClockMs() - request.startedAtMs);
+  if (clockChanged) return runningMs;
+  return Math.max(runningMs, clock.getWallClockMs() - request.startedAtMs);
 }
 
 /** Moves the checkpoint to the present. The functions below expect a lock that is up to date. */

@@ -100,7 +100,8 @@ export class FakeLockModule implements LockModule {
     if (!lock) return null;
     const { request, interrupted, clockChanged, end } = lock;
     const remainingMs = end ? 0 : getRemainingMs(lock, this.clock.getWallClockMs());
-    return { lockSessionId: request.lockSessionId, interrupted, clockChanged, remainingMs, end };
+    const { lockSessionId } = request;
+    return { lockSessionId, request, interrupted, clockChanged, remainingMs, end };
   }
 
   async acknowledgeLockEnd(lockSessionId: string): Promise<void> {
@@ -163,6 +164,7 @@ export class FakeLockModule implements LockModule {
   }
 
   setProtection(change: Partial<ProtectionState>): void {
+    this.evaluateLock();
     this.store.setState(({ protection }) => ({ protection: { ...protection, ...change } }));
     if (!this.isProtected()) this.store.setState({ isOverlayVisible: false });
     this.evaluateLock();
