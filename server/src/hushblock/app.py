@@ -8,6 +8,7 @@ from hushblock.api import API_TITLE, API_VERSION, api_router
 from hushblock.clock import Clock, get_utc_now
 from hushblock.context import create_context
 from hushblock.error_handlers import register_error_handlers
+from hushblock.events.listener import run_event_broker
 from hushblock.jobs.registry import ALL_JOBS
 from hushblock.jobs.runner import Job, schedule_jobs
 from hushblock.middleware.body_size_limit import BodySizeLimitMiddleware
@@ -20,9 +21,11 @@ def create_app(
     context = create_context(settings or Settings(), clock)
 
     @asynccontextmanager
-    async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        with schedule_jobs(jobs, context):
-            yield
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with run_event_broker(context.settings.database_url) as event_broker:
+            app.state.event_broker = event_broker
+            with schedule_jobs(jobs, context):
+                yield
         await context.engine.dispose()
 
     # The interactive documentation pages are disabled because they load scripts from a CDN.

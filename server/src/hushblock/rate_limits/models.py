@@ -10,7 +10,8 @@ class RateLimitCounter(Record, table=True):
 
     __tablename__ = "rate_limit_counter"
 
-    # An HMAC of the limit's name and the subject, so that no email or IP address is stored.
-    key_hash: str = Field(primary_key=True)
+    # An HMAC, so that no email or IP address is stored.
+    subject_hash: str = Field(primary_key=True)
+    limit_name: str = Field(primary_key=True)
     attempt_count: int
     expires_at: datetime

@@ -1,0 +1,3 @@
+from hushblock.jobs.runner import Job
+
+JOBS: list[Job] = []
