@@ -1,9 +1,8 @@
-import type { GetBlockChecksResponses } from '@hushblock/api-client';
+import type { BlockCheck } from '@hushblock/api-client';
 
 import type { ReadMethod } from '../adapters/lock-module';
 
-export type BlockCheck = GetBlockChecksResponses[200]['blocks'][number];
-export type Schedule = BlockCheck['schedules'][number];
+export type { BlockCheck };
 export type BlockCheckIndex = Record<string, BlockCheck>;
 
 export interface BlockPayload {

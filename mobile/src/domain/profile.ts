@@ -1,7 +1,6 @@
-import type { GetProfileResponse, JoinOrganisationResponse } from '@hushblock/api-client';
+import type { Membership, Profile } from '@hushblock/api-client';
 
-export type Profile = GetProfileResponse;
-export type Membership = JoinOrganisationResponse;
+export type { Membership, Profile };
 
 /** The member whose lock sessions this account may upload. A removed member still may. */
 export function getUploadingMemberId(profile: Profile | null): string | null {

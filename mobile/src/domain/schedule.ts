@@ -1,8 +1,7 @@
+import type { ScheduleInterval } from '@hushblock/api-client';
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-
-import type { Schedule } from './block';
 
 const EARLY_START_MS = 10 * millisecondsInMinute;
 const ISO_SUNDAY = 7;
@@ -26,7 +25,7 @@ function resolveLocalTime(localDateTime: string, timezone: string): number {
   return timeMs + Math.max(0, gapMs);
 }
 
-function listNearbyOccurrences(schedule: Schedule, nowMs: number): Occurrence[] {
+function listNearbyOccurrences(schedule: ScheduleInterval, nowMs: number): Occurrence[] {
   return DAY_OFFSETS.map((dayOffset) => new Date(nowMs + dayOffset * millisecondsInDay))
     .filter((day) => schedule.weekdays.includes(day.getUTCDay() || ISO_SUNDAY))
     .map((day) => {
@@ -39,7 +38,7 @@ function listNearbyOccurrences(schedule: Schedule, nowMs: number): Occurrence[] 
 }
 
 /** Returns the end of the schedule that covers `now`, or else of one that starts within 10 minutes. */
-export function findScheduledEnd(schedules: Schedule[], now: Date): Date | null {
+export function findScheduledEnd(schedules: ScheduleInterval[], now: Date): Date | null {
   const nowMs = now.getTime();
   const [occurrence] = schedules
     .flatMap((schedule) => listNearbyOccurrences(schedule, nowMs))

@@ -3,12 +3,12 @@ import {
   getHealth,
   requestDeletion as sendDeletionRequest,
   signOut as revokeTokens,
+  type TokenPair,
 } from '@hushblock/api-client';
 
 import { getSignedOutAccount, updateProfile } from '../domain/account';
 import { getUploadingMemberId, type Profile } from '../domain/profile';
 import { tokenPairSchema } from '../schema/api-responses';
-import type { TokenPair } from '../store/create-stores';
 import { deleteUnreadableValues } from '../store/stored-value';
 import { createAuthorisedOptions } from './api/create-api';
 import { RequestError } from './api/request-error';

@@ -1,4 +1,4 @@
-import { listBlocks, type ListBlocksResponse, saveBlockTag } from '@hushblock/api-client';
+import { type BlockPublic, listBlocks, saveBlockTag } from '@hushblock/api-client';
 
 import type { NfcTag } from '../adapters/nfc';
 import { parseBlockPayload } from '../schema/block-payload';
@@ -8,10 +8,7 @@ import type { ServiceContext } from './service-context';
 /** A short record's 4-byte header, then a text record's status byte and 2-letter language. */
 const TEXT_RECORD_OVERHEAD_BYTES = 7;
 
-export type WritableBlock = Pick<
-  ListBlocksResponse['items'][number],
-  'id' | 'label' | 'payload' | 'tagUid'
->;
+export type WritableBlock = Pick<BlockPublic, 'id' | 'label' | 'payload' | 'tagUid'>;
 
 type ConnectionFailure = { status: 'movedTooSoon' | 'nfcUnavailable' | 'cancelled' };
 
@@ -88,7 +85,7 @@ export function createTagWritingService({
 
   async function saveTagUid(block: WritableBlock, tagUid: string): Promise<void> {
     await api.sendAsAccount((options) =>
-      saveBlockTag({ ...options, path: { id: block.id }, body: { tagUid } }),
+      saveBlockTag({ ...options, path: { block_id: block.id }, body: { tagUid } }),
     );
   }
 

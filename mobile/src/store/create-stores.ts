@@ -1,4 +1,4 @@
-import type { RefreshTokensResponse } from '@hushblock/api-client';
+import type { TokenPair } from '@hushblock/api-client';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '../adapters';
@@ -42,8 +42,6 @@ export interface InstallationState {
   /** The member whose history was last downloaded in full. */
   restoredMemberId: string | null;
 }
-
-export type TokenPair = RefreshTokensResponse;
 
 export interface DeviceRegistration {
   memberId: string;

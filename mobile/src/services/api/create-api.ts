@@ -1,9 +1,9 @@
-import { refreshTokens } from '@hushblock/api-client';
+import { refreshTokens, type TokenPair } from '@hushblock/api-client';
 import type { Client } from '@hushblock/api-client/client';
 
 import { isSignedIn } from '../../domain/account';
 import { tokenPairSchema } from '../../schema/api-responses';
-import type { Stores, TokenPair } from '../../store/create-stores';
+import type { Stores } from '../../store/create-stores';
 import { selectRegistration } from '../../store/selectors';
 import { getFailureReason, RequestError } from './request-error';
 

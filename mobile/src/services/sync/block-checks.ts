@@ -12,7 +12,7 @@ export async function refreshBlockChecks({ api, stores }: ServiceContext): Promi
   const cached = stores.blockChecks.getState();
   const etag = cached.memberId === memberId ? cached.etag : null;
   const response = await api.sendAsAccount(({ client, headers }) =>
-    getBlockChecks({ client, headers: { ...headers, 'if-none-match': etag } }),
+    getBlockChecks({ client, headers: etag ? { ...headers, 'If-None-Match': etag } : headers }),
   );
   if (response.status === HttpStatusCode.NotModified) return;
 

@@ -1,4 +1,4 @@
-import { listOwnLockSessions, type ListOwnLockSessionsResponse } from '@hushblock/api-client';
+import { listOwnLockSessions, type LockSessionPublic } from '@hushblock/api-client';
 
 import { getMemberId } from '../../domain/account';
 import { type HistoryEntry, toHistoryEntry } from '../../domain/history';
@@ -13,9 +13,11 @@ interface HistoryPage {
   nextCursor: string | null;
 }
 
-function toDownloadedEntry(item: ListOwnLockSessionsResponse['items'][number]): HistoryEntry {
-  const times = { startedAtMs: Date.parse(item.startedAt), endedAtMs: Date.parse(item.endedAt) };
-  return toHistoryEntry({ ...item, ...times }, 'synced');
+function toDownloadedEntry(item: LockSessionPublic): HistoryEntry | null {
+  const { startedAt, endedAt, endReason } = item;
+  if (!endedAt || !endReason) return null;
+  const times = { startedAtMs: Date.parse(startedAt), endedAtMs: Date.parse(endedAt) };
+  return toHistoryEntry({ ...item, ...times, endReason }, 'synced');
 }
 
 async function fetchPage(
@@ -26,7 +28,9 @@ async function fetchPage(
   const { data } = await api.sendAsAccount((options) => listOwnLockSessions({ ...options, query }));
   // The server closes an overdue lock session by estimate, even if this phone still holds it.
   const activeId = stores.lock.getState().activeLockSession?.id;
-  const entries = data.items.filter(({ id }) => id !== activeId).map(toDownloadedEntry);
+  const entries = data.items
+    .filter(({ id }) => id !== activeId)
+    .flatMap((item) => toDownloadedEntry(item) ?? []);
   return { entries, nextCursor: data.nextCursor };
 }
 

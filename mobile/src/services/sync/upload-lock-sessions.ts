@@ -1,4 +1,4 @@
-import { syncLockSessions, type SyncLockSessionsData } from '@hushblock/api-client';
+import { type LockSessionUpload, syncLockSessions } from '@hushblock/api-client';
 
 import { toHistoryEntry } from '../../domain/history';
 import type { LockSession } from '../../domain/lock-session';
@@ -13,8 +13,6 @@ import type { HistoryService } from '../history-service';
 import type { ServiceContext } from '../service-context';
 
 export const UPLOAD_BATCH_SIZE = 100;
-
-type LockSessionUpload = SyncLockSessionsData['body']['sessions'][number];
 
 function formatTime(timeMs: number): string {
   return new Date(timeMs).toISOString();

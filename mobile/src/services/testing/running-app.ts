@@ -1,0 +1,151 @@
+import type { FakeProcess } from '../../../../dev/fake-adapters';
+import {
+  createMemberTestApp,
+  type MemberOptions,
+  type TestApp,
+} from '../../../../dev/test-app/create-test-app';
+import { getMemberId } from '../../domain/account';
+import { getAppStage } from '../../domain/app-stage';
+import { mergeEntries } from '../../domain/history';
+import { filterByMember } from '../../domain/lock-session';
+import type { ReadResult } from '../../domain/read-decision';
+import { createServices, type Services } from '../create-services';
+import { NFC_REPEAT_WINDOW_MS } from '../reader-service';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A Wednesday. London is on UTC in January. */
+export const START_TIME_MS = Date.parse('2027-01-13T09:00:00Z');
+
+/** Call it at the top of a test file. Time then starts at `START_TIME_MS` and moves only on request. */
+export function installFakeTimers() {
+  beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS }));
+  afterEach(() => {
+    jest.clearAllTimers();
+    jest.restoreAllMocks();
+  });
+}
+
+export function captureWarnings() {
+  return jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+}
+
+/** Runs all the work that waits for no timer. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
+
+/** Drives the real services on a fake phone, as the screens do. */
+export class AppDriver {
+  readonly readResults: ReadResult[] = [];
+  process: FakeProcess;
+  services: Services;
+
+  constructor(private readonly testApp: TestApp) {
+    this.process = testApp.startProcess();
+    this.services = createServices(this.process.adapters, testApp.config);
+  }
+
+  get lockState() {
+    return this.services.stores.lock.getState();
+  }
+
+  get isLocked() {
+    return this.lockState.activeLockSession !== null;
+  }
+
+  get stage() {
+    return getAppStage(this.services.stores.account.getState(), this.isLocked);
+  }
+
+  /** What History lists. */
+  get historyEntries() {
+    const { account, history } = this.services.stores;
+    const queue = filterByMember(this.lockState.queue, getMemberId(account.getState()));
+    return mergeEntries(history.getState().entries, queue);
+  }
+
+  /** Launches the app and opens Home. */
+  async launchApp() {
+    this.testApp.controls.openApp('hushblock');
+    const { app, reader } = this.services;
+    reader.addResultListener((result) => this.readResults.push(result));
+    // Not awaited, because a process that is killed during launch never settles.
+    void app.startApp().then(reader.startReader);
+    await flushPromises();
+  }
+
+  killApp() {
+    this.process.killProcess();
+    this.services.app.stopApp();
+  }
+
+  async restartApp() {
+    this.killApp();
+    this.process = this.testApp.startProcess();
+    this.services = createServices(this.process.adapters, this.testApp.config);
+    await this.launchApp();
+  }
+
+  async returnToApp() {
+    this.testApp.controls.openApp('launcher');
+    this.testApp.controls.openApp('hushblock');
+    await flushPromises();
+  }
+
+  /** Afterwards lets the repeat window pass, so that the next tap counts. */
+  async tapTag(text: string | null) {
+    this.testApp.controls.tapTag(text);
+    await flushPromises();
+    await this.advanceTime(NFC_REPEAT_WINDOW_MS);
+  }
+
+  /** Locks and unlocks. */
+  async completeLock(payload: string) {
+    await this.tapTag(payload);
+    await this.tapTag(payload);
+  }
+
+  /** Moves the device's clocks without firing JavaScript timers, as a sleeping phone does. */
+  async advanceTime(durationMs: number) {
+    this.testApp.controls.advanceTime(durationMs);
+    await flushPromises();
+  }
+
+  async setOnline(isOnline: boolean) {
+    this.testApp.controls.setDeviceState({ isOnline });
+    await flushPromises();
+  }
+
+  async signIn() {
+    const result = await this.services.auth.signIn();
+    await flushPromises();
+    return result;
+  }
+
+  listRequests(route: string) {
+    return this.testApp.network.requests.filter((request) => request.route === route);
+  }
+}
+
+export async function launchTestApp<App extends TestApp>(testApp: App) {
+  const app = new AppDriver(testApp);
+  await app.launchApp();
+  testApp.network.requests.length = 0;
+  return { ...testApp, app };
+}
+
+export async function launchMemberApp(options?: MemberOptions) {
+  return launchTestApp(await createMemberTestApp(options));
+}
+
+/** Locked on the library block since `START_TIME_MS`. */
+export async function launchLockedApp(options?: MemberOptions) {
+  const memberApp = await launchMemberApp(options);
+  await memberApp.app.tapTag(memberApp.blocks.library.payload);
+  const lockSession = memberApp.app.lockState.activeLockSession;
+  if (!lockSession) throw new Error('Tapping the library block did not start a lock session');
+  return { ...memberApp, lockSessionId: lockSession.id };
+}
