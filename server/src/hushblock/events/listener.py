@@ -20,7 +20,7 @@ logger = logging.getLogger(__name__)
 @asynccontextmanager
 async def run_event_broker(database_url: str) -> AsyncIterator[EventBroker]:
     broker = EventBroker()
-    listener_task = asyncio.create_task(_listen_with_reconnect(database_url, broker))
+    listener_task = asyncio.create_task(listen_with_reconnect(database_url, broker))
     try:
         yield broker
     finally:
@@ -28,17 +28,17 @@ async def run_event_broker(database_url: str) -> AsyncIterator[EventBroker]:
         await asyncio.wait([listener_task])
 
 
-async def _listen_with_reconnect(database_url: str, broker: EventBroker) -> None:
+async def listen_with_reconnect(database_url: str, broker: EventBroker) -> None:
     while True:
         try:
-            await _listen_until_disconnected(database_url, broker)
+            await listen_until_disconnected(database_url, broker)
         # No failure may end this task: every stream in the worker would stay silent.
         except Exception as error:
             logger.warning("Event listener is reconnecting after %r", error)
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
-async def _listen_until_disconnected(database_url: str, broker: EventBroker) -> None:
+async def listen_until_disconnected(database_url: str, broker: EventBroker) -> None:
     connection = await asyncpg.connect(
         database_url, timeout=CONNECTION_TIMEOUT_SECONDS, command_timeout=CONNECTION_TIMEOUT_SECONDS
     )

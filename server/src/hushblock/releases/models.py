@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index
+from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field
 
 from hushblock.tables import OrganisationRecord, Record
@@ -23,12 +23,17 @@ class BulkRelease(OrganisationRecord, table=True):
 
 
 class ReleaseCommand(Record, table=True):
+    """A session has at most one of its own, plus one for each bulk release that includes it."""
+
     __tablename__ = "release_command"
+    __table_args__ = (
+        UniqueConstraint("lock_session_id", "bulk_release_id", postgresql_nulls_not_distinct=True),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    lock_session_id: UUID = Field(foreign_key="lock_session.id", ondelete="CASCADE", unique=True)
+    lock_session_id: UUID = Field(foreign_key="lock_session.id", ondelete="CASCADE")
     bulk_release_id: UUID | None = Field(
-        default=None, foreign_key="bulk_release.id", ondelete="SET NULL", index=True
+        default=None, foreign_key="bulk_release.id", ondelete="CASCADE", index=True
     )
     issued_by: UUID | None = Field(foreign_key="member.id", ondelete="SET NULL", index=True)
     issued_at: datetime

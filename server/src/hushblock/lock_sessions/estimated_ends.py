@@ -1,0 +1,96 @@
+"""Ends that the server records until the phone reports what happened."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, case, func, or_, update
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from hushblock.auth.caller import Caller
+from hushblock.context import AppContext
+from hushblock.events.publisher import publish_events
+from hushblock.events.topics import build_live_locks_topic
+from hushblock.lock_sessions.models import (
+    DEADLINE,
+    IS_ACTIVE,
+    NO_CONTACT_TIMEOUT,
+    EndReason,
+    LockSession,
+)
+from hushblock.lock_sessions.ownership import IS_OWNED_BY_CALLER, build_ownership_parameters
+
+# Matches no row for an active session before its deadline, so an ordinary poll writes nothing.
+KEEP_SESSION_ACTIVE = (
+    update(LockSession)
+    .where(
+        col(LockSession.id) == bindparam("lock_session_id"),
+        IS_OWNED_BY_CALLER,
+        or_(col(LockSession.is_end_estimated), IS_ACTIVE & (bindparam("now") >= DEADLINE)),
+    )
+    .values(
+        ended_at=None, end_reason=None, is_end_estimated=False, reported_active_at=bindparam("now")
+    )
+)
+
+
+async def close_overdue_sessions(db_session: AsyncSession, context: AppContext) -> None:
+    """End sessions at their deadline, unless the phone has recently reported outlasting it."""
+    now = context.clock()
+    reported_active_at = col(LockSession.reported_active_at)
+    overdue_ids = (
+        select(LockSession.id)
+        .where(
+            IS_ACTIVE,
+            now >= DEADLINE,
+            or_(
+                reported_active_at.is_(None),
+                reported_active_at < func.greatest(DEADLINE, now - NO_CONTACT_TIMEOUT),
+            ),
+        )
+        # A row that is locked is being reported by its phone.
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    end_reason = case(
+        (col(LockSession.scheduled_end_at) <= LockSession.hard_end_at, EndReason.SCHEDULE),
+        else_=EndReason.TIMEOUT,
+    )
+    organisation_ids = await db_session.scalars(
+        update(LockSession)
+        .where(col(LockSession.id).in_(overdue_ids))
+        .values(ended_at=DEADLINE, end_reason=end_reason, is_end_estimated=True)
+        .returning(col(LockSession.organisation_id))
+    )
+    await publish_events(db_session, set(map(build_live_locks_topic, organisation_ids)))
+
+
+async def end_released_sessions(
+    db_session: AsyncSession, condition: ColumnElement[bool], released_at: datetime
+) -> None:
+    # started_at is the phone's time, so released_at can fall outside the session.
+    ended_at = func.greatest(LockSession.started_at, func.least(released_at, DEADLINE))
+    await db_session.exec(
+        update(LockSession)
+        .where(condition, IS_ACTIVE)
+        .values(ended_at=ended_at, end_reason=EndReason.REMOTE, is_end_estimated=True)
+    )
+
+
+async def end_member_sessions(
+    db_session: AsyncSession, organisation_id: UUID, member_id: UUID, removed_at: datetime
+) -> None:
+    is_in_organisation = col(LockSession.organisation_id) == organisation_id
+    is_member_session = col(LockSession.member_id) == member_id
+    await end_released_sessions(db_session, is_in_organisation & is_member_session, removed_at)
+
+
+async def keep_session_active(
+    db_session: AsyncSession, caller: Caller, lock_session_id: UUID, now: datetime
+) -> bool:
+    """Undo or postpone the session's estimated end. Return whether the row changed."""
+    connection = await db_session.connection()
+    result = await connection.execute(
+        KEEP_SESSION_ACTIVE,
+        {**build_ownership_parameters(caller), "lock_session_id": lock_session_id, "now": now},
+    )
+    return result.rowcount > 0

@@ -1,0 +1,75 @@
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import Date, DateTime, Select, column, func, select, true, values
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from hushblock.auth.caller import Caller
+from hushblock.blocks.models import Block
+from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
+from hushblock.members.models import Member
+from hushblock.reports.period import Period
+from hushblock.reports.schemas import BlockTotals, Dashboard, DayTotals, PeriodTotals
+from hushblock.reports.totals import select_totals
+from hushblock.scoping import is_in_organisation
+
+AnySelect = Select[*tuple[Any, ...]]
+
+
+async def get_dashboard(
+    db_session: AsyncSession, caller: Caller, period: Period, now: datetime
+) -> Dashboard:
+    connection = await db_session.connection()
+    counts = (await connection.execute(select_current_counts(caller))).one()
+    totals = await connection.execute(select_period_totals(caller, period, now))
+    previous_period = period.get_previous_period()
+    previous_totals = await connection.execute(select_period_totals(caller, previous_period, now))
+    days = await connection.execute(select_day_totals(caller, period, now))
+    blocks = await connection.execute(select_block_totals(caller, period, now))
+    return Dashboard(
+        locked_now_count=counts.locked_now_count,
+        member_count=counts.member_count,
+        totals=PeriodTotals.model_validate(totals.one()),
+        previous_totals=PeriodTotals.model_validate(previous_totals.one()),
+        days=[DayTotals.model_validate(row) for row in days],
+        blocks=[BlockTotals.model_validate(row) for row in blocks],
+    )
+
+
+def select_current_counts(caller: Caller) -> Select[int, int]:
+    locked_now_count = select(func.count(col(LockSession.device_id).distinct())).where(
+        is_in_organisation(caller, LockSession), IS_ACTIVE
+    )
+    member_count = select(func.count()).where(
+        is_in_organisation(caller, Member), col(Member.removed_at).is_(None)
+    )
+    return select(locked_now_count.label("locked_now_count"), member_count.label("member_count"))
+
+
+def select_period_totals(caller: Caller, period: Period, now: datetime) -> AnySelect:
+    in_organisation = is_in_organisation(caller, LockSession)
+    return select_totals(in_organisation, period.start_at, period.end_at, now)
+
+
+def select_day_totals(caller: Caller, period: Period, now: datetime) -> AnySelect:
+    days = values(
+        column("date", Date),
+        column("start_at", DateTime(timezone=True)),
+        column("end_at", DateTime(timezone=True)),
+        name="day",
+    ).data([(day.start_date, day.start_at, day.end_at) for day in period.split_into_days()])
+    in_organisation = is_in_organisation(caller, LockSession)
+    totals = select_totals(in_organisation, days.c.start_at, days.c.end_at, now).lateral()
+    return select(days.c.date, totals).join_from(days, totals, true()).order_by(days.c.date)
+
+
+def select_block_totals(caller: Caller, period: Period, now: datetime) -> AnySelect:
+    is_on_block = col(LockSession.block_id) == Block.id
+    totals = select_totals(is_on_block, period.start_at, period.end_at, now).lateral()
+    return (
+        select(col(Block.id).label("block_id"), col(Block.label), totals)
+        .join_from(Block, totals, totals.c.lock_count > 0)
+        .where(is_in_organisation(caller, Block))
+        .order_by(totals.c.locked_phone_count.desc(), col(Block.label))
+    )
