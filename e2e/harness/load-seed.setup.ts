@@ -1,0 +1,8 @@
+import { test } from '@playwright/test';
+
+import { seedDatabase } from '../../dev/stack/api-server';
+import { getSharedBackend } from './backend';
+
+test('load the seed data', async () => {
+  await seedDatabase(getSharedBackend().databaseUrl);
+});
