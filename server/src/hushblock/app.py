@@ -11,13 +11,20 @@ from hushblock.error_handlers import register_error_handlers
 from hushblock.events.listener import run_event_broker
 from hushblock.jobs.registry import ALL_JOBS
 from hushblock.jobs.runner import Job, schedule_jobs
+from hushblock.logs import configure_logging
 from hushblock.middleware.body_size_limit import BodySizeLimitMiddleware
+from hushblock.middleware.default_headers import DefaultHeadersMiddleware
+from hushblock.panel import mount_panel
+from hushblock.security_headers import build_security_headers
 from hushblock.settings import Settings
+from hushblock.sign_in.pages import mount_sign_in_assets
+from hushblock.sign_in.router import router as sign_in_router
 
 
 def create_app(
     settings: Settings | None = None, clock: Clock = get_utc_now, jobs: Sequence[Job] = ALL_JOBS
 ) -> FastAPI:
+    configure_logging()
     context = create_context(settings or Settings(), clock)
 
     @asynccontextmanager
@@ -34,6 +41,9 @@ def create_app(
     )
     app.state.context = context
     app.include_router(api_router)
+    app.include_router(sign_in_router)
+    mount_sign_in_assets(app)
+    mount_panel(app, context.settings.panel_directory)
     register_error_handlers(app)
     register_middleware(app, context.settings)
     return app
@@ -49,3 +59,4 @@ def register_middleware(app: FastAPI, settings: Settings) -> None:
         allow_headers=["*"],
         expose_headers=["ETag", "Retry-After"],
     )
+    app.add_middleware(DefaultHeadersMiddleware, headers=build_security_headers(settings))

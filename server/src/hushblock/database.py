@@ -1,10 +1,11 @@
 from functools import partial
 
 import asyncpg
-from sqlalchemy import event
+from sqlalchemy import SelectBase, event
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.settings import DatabaseSettings
@@ -44,3 +45,7 @@ def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def has_rows(db_session: AsyncSession, statement: SelectBase) -> bool:
+    return (await db_session.exec(select(statement.exists()))).one()

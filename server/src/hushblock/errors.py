@@ -1,7 +1,7 @@
 from collections.abc import Mapping
 from http import HTTPStatus
 
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, Response
 from pydantic import BaseModel, Field
 
 
@@ -30,7 +30,7 @@ class ApiError(Exception):
         self.body = ErrorResponse(code=code, message=message, fields=fields or {})
         self.headers = headers
 
-    def to_response(self) -> JSONResponse:
+    def to_response(self) -> Response:
         content = self.body.model_dump(exclude_defaults=True)
         return JSONResponse(content, self.status_code, self.headers)
 

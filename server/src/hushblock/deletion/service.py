@@ -4,13 +4,16 @@ from http import HTTPStatus
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from hushblock.auth.models import Account, EmailVerification, SignInCode
 from hushblock.context import AppContext
+from hushblock.database import has_rows
 from hushblock.deletion.models import DeletionRequest
+from hushblock.devices.models import Device
 from hushblock.errors import ApiError
 from hushblock.events.publisher import publish_live_locks_change
-from hushblock.lock_sessions.models import LockSession
+from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
 from hushblock.members.models import Member, MemberRole
 from hushblock.memberships.service import find_latest_member
 from hushblock.organisations.models import Organisation
@@ -47,18 +50,24 @@ async def record_deletion_request(
 async def try_delete_account(
     db_session: AsyncSession, context: AppContext, account: Account
 ) -> bool:
-    """Delete everything about `account`, or return False if the deletion has to wait."""
+    """Delete everything about `account`, or return False if the deletion has to wait.
+
+    An organisation is deleted with its last member, because nobody could manage it afterwards.
+    """
     member = await find_latest_member(db_session, account)
     if member:
-        # The row lock blocks role changes and uploads, so the checks hold until the commit.
+        # These row locks block role changes and this member's uploads until the commit.
         organisation = await db_session.get_one(
-            Organisation, member.organisation_id, with_for_update=True
+            Organisation, member.organisation_id, with_for_update={"key_share": True}
         )
-        if await has_active_lock(db_session, member):
+        await db_session.exec(select(Device.id).filter_by(member_id=member.id).with_for_update())
+
+        active_locks = select(LockSession).where(LockSession.member_id == member.id, IS_ACTIVE)
+        if await has_rows(db_session, active_locks):
             return False
         if await is_required_administrator(db_session, member):
             return False
-        if not await list_other_member_roles(db_session, member):
+        if not await has_rows(db_session, select_other_members(member)):
             await db_session.delete(organisation)
         await publish_live_locks_change(db_session, organisation.id)
 
@@ -70,23 +79,20 @@ async def try_delete_account(
     return True
 
 
-async def has_active_lock(db_session: AsyncSession, member: Member) -> bool:
-    active_locks = select(LockSession).filter_by(member_id=member.id, ended_at=None)
-    return (await db_session.exec(select(active_locks.exists()))).one()
-
-
 async def is_required_administrator(db_session: AsyncSession, member: Member) -> bool:
-    """Whether deleting `member` would leave other members with no administrator."""
+    """Whether deleting `member` would leave members with no administrator."""
     if member.role != MemberRole.ADMIN:
         return False
-    other_roles = await list_other_member_roles(db_session, member)
-    return bool(other_roles) and MemberRole.ADMIN not in other_roles
+    is_being_deleted = select(DeletionRequest).filter_by(account_id=Member.account_id).exists()
+    remaining_members = select_other_members(member).where(~is_being_deleted)
+    if await has_rows(db_session, remaining_members.where(Member.role == MemberRole.ADMIN)):
+        return False
+    return await has_rows(db_session, remaining_members)
 
 
-async def list_other_member_roles(db_session: AsyncSession, member: Member) -> set[MemberRole]:
-    statement = select(col(Member.role)).where(
+def select_other_members(member: Member) -> SelectOfScalar[Member]:
+    return select(Member).where(
         Member.organisation_id == member.organisation_id,
         Member.id != member.id,
         col(Member.removed_at).is_(None),
     )
-    return set(await db_session.exec(statement.distinct()))

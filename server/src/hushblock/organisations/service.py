@@ -1,6 +1,6 @@
 from http import HTTPStatus
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.auth.caller import Caller
@@ -8,8 +8,9 @@ from hushblock.auth.errors import MembershipRequiredError
 from hushblock.auth.models import Account
 from hushblock.blocks.models import Block
 from hushblock.context import AppContext
+from hushblock.database import has_rows
 from hushblock.errors import ApiError
-from hushblock.lock_sessions.models import LockSession
+from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
 from hushblock.members.models import Member, MemberRole
 from hushblock.memberships.schemas import Membership
 from hushblock.memberships.service import add_member
@@ -82,10 +83,7 @@ async def delete_organisation(db_session: AsyncSession, caller: Caller) -> None:
     organisation = await get_organisation(db_session, caller, for_update=True)
     # The stronger row lock also waits for uploads in progress and blocks new ones.
     await db_session.refresh(organisation, with_for_update=True)
-    active_locks = select_in_organisation(caller, LockSession).where(
-        col(LockSession.ended_at).is_(None)
-    )
-    if await db_session.scalar(select(active_locks.exists())):
+    if await has_rows(db_session, select_in_organisation(caller, LockSession).where(IS_ACTIVE)):
         raise ApiError(
             HTTPStatus.CONFLICT,
             "locks_active",
