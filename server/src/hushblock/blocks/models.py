@@ -8,6 +8,7 @@ from sqlmodel import Field
 from hushblock.fields import MAX_LABEL_LENGTH
 from hushblock.tables import OrganisationRecord, create_enum_type
 
+MAX_ACTIVE_BLOCKS = 1000
 MIN_DEFAULT_LOCK_MINUTES = 5
 MAX_DEFAULT_LOCK_MINUTES = 720
 

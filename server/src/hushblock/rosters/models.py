@@ -6,6 +6,8 @@ from sqlmodel import Field
 from hushblock.fields import MAX_LABEL_LENGTH, MAX_NAME_LENGTH
 from hushblock.tables import OrganisationRecord, Record
 
+MAX_ROSTERS = 5000
+
 
 class Roster(OrganisationRecord, table=True):
     """A class in a school, or a team in a company."""

@@ -1,0 +1,70 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from hushblock.deletion.models import DeletionStatus
+from hushblock.fields import MAX_EMAIL_LENGTH, NormalisedText
+from hushblock.members.models import MAX_EXEMPT_PACKAGE_LIMIT, MemberRole
+from hushblock.pagination import PageQuery
+from hushblock.schemas import RequestSchema, ResponseSchema
+
+
+class MemberStatus(StrEnum):
+    ACTIVE = "active"
+    REMOVED = "removed"
+
+
+class MemberQuery(PageQuery):
+    search: Annotated[str, Field(max_length=MAX_EMAIL_LENGTH), NormalisedText] = ""
+    role: MemberRole | None = None
+    status: MemberStatus = MemberStatus.ACTIVE
+
+
+class MemberUpdate(RequestSchema):
+    """An omitted field is unchanged."""
+
+    role: MemberRole | None = None
+    exempt_package_limit: int | None = Field(default=None, ge=0, le=MAX_EXEMPT_PACKAGE_LIMIT)
+    no_supported_phone: bool | None = None
+
+
+class MemberDevice(ResponseSchema):
+    has_nfc: bool
+    platform_version: str
+    last_seen_at: datetime
+
+
+class MemberPublic(ResponseSchema):
+    id: UUID
+    display_name: str
+    email: str
+    role: MemberRole
+    exempt_package_limit: int
+    no_supported_phone: bool
+    is_locked: bool
+    device: MemberDevice | None = Field(description="The device that was in contact last.")
+    joined_at: datetime
+    removed_at: datetime | None
+
+
+class MemberPage(ResponseSchema):
+    items: list[MemberPublic]
+    total: int
+
+
+class MemberDeletionRequest(ResponseSchema):
+    """`displayName` is null once the request is done."""
+
+    id: UUID
+    display_name: str | None
+    status: DeletionStatus
+    requested_at: datetime
+    completed_at: datetime | None
+
+
+class MemberDeletionRequestPage(ResponseSchema):
+    items: list[MemberDeletionRequest]
+    total: int

@@ -1,0 +1,28 @@
+"""Numbered pages for the panel's lists."""
+
+from typing import Any
+
+from pydantic import Field
+from sqlalchemy import Select, func
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from hushblock.schemas import RequestSchema
+
+DEFAULT_PAGE_SIZE = 25
+MAX_PAGE_SIZE = 200
+MAX_PAGE_NUMBER = 100_000
+
+
+class PageQuery(RequestSchema):
+    page: int = Field(default=1, ge=1, le=MAX_PAGE_NUMBER)
+    page_size: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+    @property
+    def offset(self) -> int:
+        return (self.page - 1) * self.page_size
+
+
+async def count_rows(db_session: AsyncSession, statement: Select[*tuple[Any, ...]]) -> int:
+    count_statement = select(func.count()).select_from(statement.order_by(None).subquery())
+    return (await db_session.exec(count_statement)).one()
