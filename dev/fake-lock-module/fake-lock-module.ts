@@ -198,7 +198,7 @@ export class FakeLockModule implements LockModule {
     return runReleasePoll({
       store: this.store,
       httpTransport: this.httpTransport,
-      releaseLock: (lockSessionId) => void this.stopLock(lockSessionId, 'remote', null),
+      releaseLock: (lockSessionId) => this.stopLock(lockSessionId, 'remote', null),
     });
   }
 

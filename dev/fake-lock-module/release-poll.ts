@@ -1,85 +1,106 @@
-import axios, { type AxiosAdapter, type AxiosInstance, isAxiosError } from 'axios';
+import {
+  acknowledgeReleases,
+  listPendingReleases,
+  syncLockSessions,
+  type SyncLockSessionsData,
+} from '@hushblock/api-client';
+import { type Client, createClient } from '@hushblock/api-client/client';
+import { type AxiosAdapter, isAxiosError } from 'axios';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { FakeLockModuleState, Lock } from './state';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
+type LockSessionRow = SyncLockSessionsData['body']['sessions'][number];
+
 export interface PollContext {
   store: StoreApi<FakeLockModuleState>;
   httpTransport: AxiosAdapter;
-  releaseLock: (lockSessionId: string) => void;
+  releaseLock: (lockSessionId: string) => Promise<void>;
 }
 
-function formatTime(timeMs: number | null | undefined): string | null {
-  return typeof timeMs === 'number' ? new Date(timeMs).toISOString() : null;
+type PollStep = (context: PollContext, client: Client, lock: Lock) => Promise<void>;
+
+/** Resolves to false if a request failed, in which case the next poll repeats it. */
+export async function runReleasePoll(context: PollContext): Promise<boolean> {
+  const hasUploaded = await runStep(context, uploadLock);
+  const hasFetched = await runStep(context, applyReleases);
+  // The second upload reports the end that a release has just caused.
+  return hasUploaded && hasFetched && runStep(context, uploadEnd);
 }
 
-function buildUpload({ request, end, interrupted, clockChanged }: Lock) {
+export function buildLockSessionRow({
+  request,
+  end,
+  interrupted,
+  clockChanged,
+}: Lock): LockSessionRow {
   return {
     id: request.lockSessionId,
     deviceId: request.deviceId,
     blockId: request.blockId,
-    startedAt: new Date(request.startedAtMs).toISOString(),
-    scheduledEndAt: formatTime(request.scheduledEndAtMs),
-    endedAt: formatTime(end?.endedAtMs),
-    endReason: end?.endReason ?? null,
+    startedAt: formatTimestamp(request.startedAtMs),
+    scheduledEndAt: request.scheduledEndAtMs ? formatTimestamp(request.scheduledEndAtMs) : null,
+    endedAt: end && formatTimestamp(end.endedAtMs),
+    endReason: end && end.endReason,
     startMethod: request.startMethod,
-    endMethod: end?.endMethod ?? null,
+    endMethod: end && end.endMethod,
     interrupted,
     clockChanged,
   };
 }
 
-async function uploadLock({ store, releaseLock }: PollContext, client: AxiosInstance) {
-  const { lock, lastSyncedRow } = store.getState();
-  if (!lock) return;
-  const upload = buildUpload(lock);
-  const row = JSON.stringify(upload);
-  if (row === lastSyncedRow) return;
-
-  const { data } = await client.post('/sessions/sync', { sessions: [upload] });
-  if (!Array.isArray(data.results)) return;
-  if (data.results[0]?.status !== 'deferred') store.setState({ lastSyncedRow: row });
-  if (data.removed) releaseLock(upload.id);
+function formatTimestamp(epochMs: number): string {
+  return new Date(epochMs).toISOString();
 }
 
-async function applyReleases({ releaseLock }: PollContext, client: AxiosInstance, lock: Lock) {
-  const { lockSessionId } = lock.request;
-  const params = { activeSessionId: lock.end ? undefined : lockSessionId };
-  const { data } = await client.get<{ releases: { id: string; sessionId: string }[] }>(
-    '/releases/pending',
-    { params },
-  );
-  if (!Array.isArray(data.releases)) return;
-  const releases = data.releases.filter(({ sessionId }) => sessionId === lockSessionId);
-  if (releases.length === 0) return;
-
-  releaseLock(lockSessionId);
-  await client.post('/releases/acknowledge', { releaseIds: releases.map(({ id }) => id) });
-}
-
-/** Resolves to false if a request failed, in which case the next poll repeats it. */
-export async function runReleasePoll(context: PollContext): Promise<boolean> {
+async function runStep(context: PollContext, step: PollStep): Promise<boolean> {
   const { lock, credentials } = context.store.getState();
   if (!lock || !credentials) return true;
 
-  const client = axios.create({
+  const client = createClient({
     adapter: context.httpTransport,
+    auth: credentials.deviceToken,
     baseURL: credentials.serverUrl,
-    headers: { Authorization: `Bearer ${credentials.deviceToken}` },
+    throwOnError: true,
     timeout: REQUEST_TIMEOUT_MS,
+    // Makes a captive portal's page a failed request.
+    transitional: { silentJSONParsing: false },
   });
   try {
-    await uploadLock(context, client);
-    await applyReleases(context, client, lock);
-    await uploadLock(context, client);
-    return true;
+    await step(context, client, lock);
   } catch (error) {
     if (!isAxiosError<{ code?: string } | null>(error)) throw error;
-    if (error.response?.status === 403 && error.response.data?.code === 'member_removed') {
-      context.releaseLock(lock.request.lockSessionId);
-    }
-    return false;
+    const { response } = error;
+    if (response?.status !== 403 || response.data?.code !== 'member_removed') return false;
+    await context.releaseLock(lock.request.lockSessionId);
   }
+  return true;
+}
+
+async function uploadLock(context: PollContext, client: Client, lock: Lock): Promise<void> {
+  const row = buildLockSessionRow(lock);
+  const serializedRow = JSON.stringify(row);
+  if (serializedRow === context.store.getState().lastSyncedRow) return;
+
+  const { data } = await syncLockSessions({ client, body: { sessions: [row] } });
+  if (data.results[0]?.status !== 'deferred')
+    context.store.setState({ lastSyncedRow: serializedRow });
+  if (data.removed) await context.releaseLock(row.id);
+}
+
+async function uploadEnd(context: PollContext, client: Client, lock: Lock): Promise<void> {
+  if (lock.end) await uploadLock(context, client, lock);
+}
+
+async function applyReleases(context: PollContext, client: Client, lock: Lock): Promise<void> {
+  if (lock.end) return;
+  const { lockSessionId } = lock.request;
+  const { data } = await listPendingReleases({ client, query: { activeSessionId: lockSessionId } });
+  const releases = data.releases.filter(({ sessionId }) => sessionId === lockSessionId);
+  if (releases.length === 0) return;
+
+  await context.releaseLock(lockSessionId);
+  await acknowledgeReleases({ client, body: { releaseIds: releases.map(({ id }) => id) } });
 }
