@@ -9,6 +9,7 @@ export const failureMessages: Record<FailureReason, string> = {
   inviteCodeNotFound: 'Code not recognised',
   alreadyMember: "You're already in another group.",
   rejoinNotAllowed: 'Only an administrator can add you back to this group.',
+  lastAdministrator: 'Make someone else an administrator in the web panel first.',
   refused: "The server didn't allow this. Ask your administrator.",
   unexpected: 'Something went wrong on this phone. Try again.',
 };

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import { useServices } from './use-app-dependencies';
 import { useAsyncData } from './use-async-data';
@@ -21,7 +21,8 @@ export function useScanner(onScan: (text: string) => void): ScannerState {
   const access = useAsyncData(requestCameraAccess);
   const hasScannedRef = useRef(false);
 
-  useEffect(() => setCameraUnavailable(false), [setCameraUnavailable]);
+  // A layout effect clears the previous failure before the camera view can report a new one.
+  useLayoutEffect(() => setCameraUnavailable(false), [setCameraUnavailable]);
 
   function getStatus(): ScannerStatus {
     if (cameraPermission === 'granted') return isCameraUnavailable ? 'unavailable' : 'scanning';

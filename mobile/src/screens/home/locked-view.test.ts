@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+
+import { createMemberTestApp } from '../../../../dev/test-app/create-test-app';
+import {
+  getAlert,
+  getButton,
+  getHeading,
+  installFakeTimers,
+  renderApp,
+  renderLockedApp,
+  renderMemberApp,
+  reopenApp,
+  runAndFlush,
+  tapTag,
+} from '../testing/render-app';
+
+beforeEach(installFakeTimers);
+
+test('shows the block, the start and the 12-hour limit', async () => {
+  await renderLockedApp();
+
+  expect(getHeading('Library')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Started: 9:02')).toBeOnTheScreen();
+  expect(screen.getByLabelText('12-hour limit: 21:02')).toBeOnTheScreen();
+});
+
+test('counts down to a scheduled end', async () => {
+  const app = await createMemberTestApp();
+  app.blocks.library.defaultLockMinutes = 58;
+  await renderApp(app);
+
+  await tapTag(app, app.blocks.library.payload);
+
+  expect(screen.getByLabelText('Schedule ends: 10:00')).toBeOnTheScreen();
+  expect(screen.getByRole('timer', { name: '58 minutes left' })).toBeOnTheScreen();
+});
+
+test("follows the phone's 12-hour setting", async () => {
+  const app = await renderMemberApp();
+  app.controls.setDeviceState({ uses24HourFormat: false });
+
+  await tapTag(app, app.blocks.library.payload);
+
+  expect(screen.getByLabelText('12-hour limit: 9:02 pm')).toBeOnTheScreen();
+});
+
+test('has no button but the one that opens the Scanner', async () => {
+  await renderLockedApp();
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Use the QR instead');
+});
+
+test('stays locked after a tap on another block', async () => {
+  const app = await renderLockedApp();
+
+  await tapTag(app, app.blocks.scienceLab.payload);
+
+  expect(getAlert('Use the block you locked with')).toBeOnTheScreen();
+  expect(screen.getByText('Locked')).toBeOnTheScreen();
+});
+
+test('warns when protection is turned off', async () => {
+  const app = await renderLockedApp();
+
+  await runAndFlush(() => app.controls.setProtection({ accessibility: false }));
+
+  expect(getAlert('Lock protection off')).toBeOnTheScreen();
+});
+
+test('stays locked and offers to sign in when the sign-in expires', async () => {
+  const app = await renderLockedApp();
+  app.api.expireSignIns();
+
+  await reopenApp(app);
+
+  expect(getButton('Sign in')).toBeOnTheScreen();
+  expect(screen.getByText('Locked')).toBeOnTheScreen();
+});
+
+describe('countdown', () => {
+  function listElementsOutsideTimer() {
+    const timerElements = screen.getByRole('timer').findAll(() => true);
+    return screen.root.findAll(
+      (element) => typeof element.type === 'string' && !timerElements.includes(element),
+    );
+  }
+
+  test('advances each second', async () => {
+    await renderLockedApp();
+
+    await runAndFlush(() => jest.advanceTimersByTime(1000));
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/11:59:59/);
+  });
+
+  test('re-renders nothing but itself', async () => {
+    await renderLockedApp();
+    await runAndFlush(() => jest.advanceTimersByTime(1000));
+    // An element receives a new props object whenever the component that owns it renders.
+    const previousProps = new Set(listElementsOutsideTimer().map((element) => element.props));
+
+    await runAndFlush(() => jest.advanceTimersByTime(3000));
+
+    const renderedElements = listElementsOutsideTimer().filter(
+      ({ props }) => !previousProps.has(props),
+    );
+    expect(screen.getByRole('timer')).toHaveTextContent(/11:59:56/);
+    expect(renderedElements.map((element) => element.type)).toEqual([]);
+  });
+});
