@@ -25,7 +25,7 @@ export interface FakeApiControls {
   ) => FakeBlock;
   /** Stores a lock session as if another installation had uploaded it. */
   addLockSession: (member: FakeMember, upload: LockSessionUpload) => void;
-  listLockSessions: () => LockSessionUpload[];
+  listLockSessions: (member?: FakeMember) => LockSessionUpload[];
   createAuthorizationGrant: (account: FakeAccount) => AuthorizationGrant;
   releaseLockSession: (lockSessionId: string) => void;
   removeMember: (member: FakeMember) => void;
@@ -89,7 +89,10 @@ export function createControls(state: FakeApiState): FakeApiControls {
     addLockSession(member, upload) {
       state.lockSessionsById.set(upload.id, { member, upload, release: null });
     },
-    listLockSessions: () => [...state.lockSessionsById.values()].map(({ upload }) => upload),
+    listLockSessions: (member) =>
+      [...state.lockSessionsById.values()]
+        .filter((stored) => !member || stored.member === member)
+        .map(({ upload }) => upload),
     createAuthorizationGrant(account) {
       const code = state.createId();
       state.accountsByAuthorizationCode.set(code, account);

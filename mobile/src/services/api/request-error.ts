@@ -12,6 +12,7 @@ export type FailureReason =
   | 'inviteCodeNotFound'
   | 'alreadyMember'
   | 'rejoinNotAllowed'
+  | 'lastAdministrator'
   | 'refused'
   | 'unexpected';
 
@@ -21,6 +22,7 @@ const REASONS_BY_STATUS_AND_CODE: Record<string, FailureReason> = {
   '404 invite_code_not_found': 'inviteCodeNotFound',
   '409 already_member': 'alreadyMember',
   '409 rejoin_not_allowed': 'rejoinNotAllowed',
+  '409 last_administrator': 'lastAdministrator',
 };
 
 const MAX_RETRY_AFTER_MS = 60 * 60_000;

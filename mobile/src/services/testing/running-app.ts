@@ -21,7 +21,7 @@ export const START_TIME_MS = Date.parse('2027-01-13T09:00:00Z');
 
 /** Call it at the top of a test file. Time then starts at `START_TIME_MS` and moves only on request. */
 export function installFakeTimers() {
-  beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS }));
+  beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS, doNotFake: ['setImmediate'] }));
   afterEach(() => {
     jest.clearAllTimers();
     jest.restoreAllMocks();
@@ -34,7 +34,7 @@ export function captureWarnings() {
 
 /** Runs all the work that waits for no timer. */
 export function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
+  return new Promise<void>((resolve) => setImmediate(resolve));
 }
 
 /** Drives the real services on a fake phone, as the screens do. */
