@@ -19,7 +19,7 @@ from hushblock.members.models import Member, MemberRole
 from hushblock.organisations.models import Organisation
 
 TEST_LOGINS = json.loads(Path(__file__).with_name("test-logins.json").read_text())
-ANDROID_VERSIONS = ["12", "13", "14", "15", "16"]
+ANDROID_VERSIONS = [f"Android {release}" for release in range(12, 17)]
 NFC_PROBABILITY = 0.85
 
 
