@@ -15,7 +15,8 @@ export function getErrorCode(error: unknown): string | undefined {
 
 export function getErrorMessage(error: unknown): string {
   if (isAxiosError(error) && !error.response) return NETWORK_ERROR_MESSAGE;
-  return getErrorBody(error)?.message ?? UNKNOWN_ERROR_MESSAGE;
+  const [firstFieldError] = Object.values(getFieldErrors(error));
+  return firstFieldError ?? getErrorBody(error)?.message ?? UNKNOWN_ERROR_MESSAGE;
 }
 
 export function getFieldErrors(error: unknown): Record<string, string> {

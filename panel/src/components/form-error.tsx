@@ -13,5 +13,5 @@ interface FormErrorProps {
 export function FormError({ error, inlineFields = [] }: FormErrorProps): ReactElement | null {
   const fieldErrors = getFieldErrors(error);
   if (!error || inlineFields.some((field) => field in fieldErrors)) return null;
-  return <Notice tone="error">{Object.values(fieldErrors)[0] ?? getErrorMessage(error)}</Notice>;
+  return <Notice tone="error">{getErrorMessage(error)}</Notice>;
 }

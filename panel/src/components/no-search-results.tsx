@@ -2,21 +2,17 @@ import { Button } from '@mantine/core';
 import { SearchNormal1 } from 'iconsax-reactjs';
 import type { ReactElement } from 'react';
 
+import type { DebouncedSearch } from '../hooks/use-debounced-search';
 import { EmptyState } from './empty-state';
 
-interface NoSearchResultsProps {
-  search: string;
-  onClear: () => void;
-}
-
-export function NoSearchResults({ search, onClear }: NoSearchResultsProps): ReactElement {
+export function NoSearchResults({ search }: { search: DebouncedSearch }): ReactElement {
   return (
     <EmptyState
       icon={SearchNormal1}
       title="No matches"
-      description={`Nothing here matches “${search.trim()}”.`}
+      description={`Nothing here matches “${search.debouncedText}”.`}
     >
-      <Button variant="outline" onClick={onClear}>
+      <Button variant="outline" onClick={() => search.setText('')}>
         Clear search
       </Button>
     </EmptyState>

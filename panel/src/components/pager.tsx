@@ -1,24 +1,25 @@
 import { ActionIcon, Group, Text } from '@mantine/core';
 import { ArrowLeft2, ArrowRight2 } from 'iconsax-reactjs';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
+import type { Pagination } from '../hooks/use-pagination';
 import { formatNumber } from '../utils/text';
 
-export interface PagerProps {
-  /** Starts at 1. */
-  page: number;
-  pageSize: number;
+interface PagerProps {
+  pagination: Pagination;
   totalCount: number;
-  onPageChange: (page: number) => void;
 }
 
-export function Pager({
-  page,
-  pageSize,
-  totalCount,
-  onPageChange,
-}: PagerProps): ReactElement | null {
-  if (page === 1 && totalCount <= pageSize) return null;
+export function Pager({ pagination, totalCount }: PagerProps): ReactElement | null {
+  const { page, pageSize, setPage } = pagination;
+  const lastPage = Math.max(1, Math.ceil(totalCount / pageSize));
+
+  // The list can shrink while a late page is open.
+  useEffect(() => {
+    if (page > lastPage) setPage(lastPage);
+  }, [page, lastPage, setPage]);
+
+  if (lastPage === 1) return null;
 
   const firstRowNumber = (page - 1) * pageSize + 1;
   const lastRowNumber = Math.min(page * pageSize, totalCount);
@@ -31,15 +32,15 @@ export function Pager({
         variant="default"
         aria-label="Previous page"
         disabled={page === 1}
-        onClick={() => onPageChange(page - 1)}
+        onClick={() => setPage(page - 1)}
       >
         <ArrowLeft2 size={16} aria-hidden />
       </ActionIcon>
       <ActionIcon
         variant="default"
         aria-label="Next page"
-        disabled={lastRowNumber === totalCount}
-        onClick={() => onPageChange(page + 1)}
+        disabled={page >= lastPage}
+        onClick={() => setPage(page + 1)}
       >
         <ArrowRight2 size={16} aria-hidden />
       </ActionIcon>

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { getInitials } from '../utils/text';
 
 interface PersonLabelProps {
-  name: string;
+  /** Null once the person's data has been deleted. */
+  name: string | null;
   detail?: string | null;
 }
 
@@ -13,12 +14,12 @@ export function PersonLabel({ name, detail }: PersonLabelProps): ReactElement {
     <Group gap="sm" wrap="nowrap">
       <Avatar color="primary" size={36} aria-hidden>
         <Text span fz={13} fw={700}>
-          {getInitials(name)}
+          {name === null ? '?' : getInitials(name)}
         </Text>
       </Avatar>
       <div style={{ overflowWrap: 'anywhere' }}>
         <Text inherit fw={700} lh={1.3}>
-          {name}
+          {name ?? 'A deleted member'}
         </Text>
         {detail && (
           <Text c="dimmed" fz={13}>

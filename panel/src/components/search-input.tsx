@@ -2,15 +2,16 @@ import { TextInput } from '@mantine/core';
 import { SearchNormal1 } from 'iconsax-reactjs';
 import type { ReactElement } from 'react';
 
+import type { DebouncedSearch } from '../hooks/use-debounced-search';
+
 const MAX_SEARCH_LENGTH = 100;
 
 interface SearchInputProps {
   label: string;
-  value: string;
-  onChange: (value: string) => void;
+  search: DebouncedSearch;
 }
 
-export function SearchInput({ label, value, onChange }: SearchInputProps): ReactElement {
+export function SearchInput({ label, search }: SearchInputProps): ReactElement {
   return (
     <TextInput
       type="search"
@@ -19,8 +20,8 @@ export function SearchInput({ label, value, onChange }: SearchInputProps): React
       leftSection={<SearchNormal1 size={17} aria-hidden />}
       w={{ base: '100%', sm: 300 }}
       maxLength={MAX_SEARCH_LENGTH}
-      value={value}
-      onChange={(event) => onChange(event.currentTarget.value)}
+      value={search.text}
+      onChange={(event) => search.setText(event.currentTarget.value)}
     />
   );
 }

@@ -46,6 +46,7 @@ export const componentOverrides: MantineThemeComponents = {
   Notification: {
     defaultProps: { radius: 'lg', withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } },
   },
+  Radio: { defaultProps: { iconColor: 'var(--color-on-primary)' } },
   SegmentedControl: {
     defaultProps: { radius: 'xl', withItemsBorders: false },
     classNames: { label: classes.segmentLabel },

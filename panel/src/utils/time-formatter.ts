@@ -1,5 +1,12 @@
 import { tz } from '@date-fns/tz';
-import { differenceInCalendarDays, differenceInMinutes, format, isSameYear, parse } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  differenceInMinutes,
+  format,
+  isSameYear,
+  parse,
+  parseISO,
+} from 'date-fns';
 import { minutesInHour } from 'date-fns/constants';
 
 type Instant = string | number | Date;
@@ -54,4 +61,9 @@ export function createTimeFormatter(timezone: string, uses12HourClock: boolean):
 
 export function formatTimezone(timezone: string): string {
   return timezone.replaceAll('_', ' ');
+}
+
+export function formatIsoDateRange(startDate: string, endDate: string): string {
+  const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium' });
+  return dateFormat.formatRange(parseISO(startDate), parseISO(endDate));
 }

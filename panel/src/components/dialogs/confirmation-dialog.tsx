@@ -1,12 +1,10 @@
-import { Stack, Text } from '@mantine/core';
-import { useMutation } from '@tanstack/react-query';
+import { Text } from '@mantine/core';
+import { useForm } from '@mantine/form';
 import type { ReactElement } from 'react';
 
-import { getErrorMessage } from '../../api/errors';
-import { showSuccess } from '../../utils/notifications';
 import { Notice } from '../notice';
-import { DialogActions } from './dialog-actions';
-import { closeDialog, openDialog } from './open-dialog';
+import { DialogForm } from './dialog-form';
+import { openDialog } from './open-dialog';
 
 interface ConfirmationProps {
   /** What follows from confirming. */
@@ -26,26 +24,19 @@ function Confirmation({
   successMessage,
   onConfirm,
 }: ConfirmationProps): ReactElement {
-  const mutation = useMutation({
-    mutationFn: onConfirm,
-    onSuccess: () => {
-      closeDialog();
-      if (successMessage) showSuccess(successMessage);
-    },
-  });
+  const form = useForm();
 
   return (
-    <Stack>
+    <DialogForm
+      form={form}
+      submitLabel={confirmLabel}
+      tone={tone}
+      successMessage={successMessage}
+      onSubmit={onConfirm}
+    >
       <Text c="dimmed">{consequence}</Text>
       {warning && <Notice tone="warning">{warning}</Notice>}
-      {mutation.isError && <Notice tone="error">{getErrorMessage(mutation.error)}</Notice>}
-      <DialogActions
-        submitLabel={confirmLabel}
-        color={tone}
-        loading={mutation.isPending}
-        onClick={() => mutation.mutate()}
-      />
-    </Stack>
+    </DialogForm>
   );
 }
 

@@ -12,29 +12,31 @@ describe('getToday', () => {
 
 describe('parseDateRange', () => {
   it.each([
-    ['days=1', { from: TODAY, to: TODAY }],
-    ['days=30', { from: '2026-12-16', to: TODAY }],
-    ['from=2026-10-01&to=2026-10-31', { from: '2026-10-01', to: '2026-10-31' }],
+    ['days=1', { startDate: TODAY, endDate: TODAY }],
+    ['days=30', { startDate: '2026-12-16', endDate: TODAY }],
+    ['startDate=2026-10-01&endDate=2026-10-31', { startDate: '2026-10-01', endDate: '2026-10-31' }],
   ])('reads "%s"', (search, expected) => {
     expect(parseDateRange(new URLSearchParams(search), TODAY)).toEqual(expected);
   });
 
-  it.each(['', 'days=-3', 'from=2026-10-31&to=2026-10-01', 'from=2026-02-30&to=2026-03-01'])(
-    'uses the last 14 days for "%s"',
-    (search) => {
-      expect(parseDateRange(new URLSearchParams(search), TODAY)).toEqual({
-        from: '2027-01-01',
-        to: TODAY,
-      });
-    },
-  );
+  it.each([
+    '',
+    'days=-3',
+    'startDate=2026-10-31&endDate=2026-10-01',
+    'startDate=2026-02-30&endDate=2026-03-01',
+  ])('uses the last 14 days for "%s"', (search) => {
+    expect(parseDateRange(new URLSearchParams(search), TODAY)).toEqual({
+      startDate: '2027-01-01',
+      endDate: TODAY,
+    });
+  });
 });
 
 describe('formatDateRange', () => {
   it.each([
-    [{ from: TODAY, to: TODAY }, /^Today$/],
-    [{ from: '2027-01-08', to: TODAY }, /^Last 7 days$/],
-    [{ from: '2026-10-01', to: '2026-10-31' }, /^1\s?–\s?31 Oct 2026$/],
+    [{ startDate: TODAY, endDate: TODAY }, /^Today$/],
+    [{ startDate: '2027-01-08', endDate: TODAY }, /^Last 7 days$/],
+    [{ startDate: '2026-10-01', endDate: '2026-10-31' }, /^1\s?–\s?31 Oct 2026$/],
   ])('labels %j', (range, expected) => {
     expect(formatDateRange(range, TODAY)).toMatch(expected);
   });

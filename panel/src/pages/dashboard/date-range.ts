@@ -1,6 +1,8 @@
 import { tz } from '@date-fns/tz';
 import { differenceInCalendarDays, format, isMatch, parseISO, subDays } from 'date-fns';
 
+import { formatIsoDateRange } from '../../utils/time-formatter';
+
 const ISO_DATE_PATTERN = 'yyyy-MM-dd';
 const DEFAULT_DAY_COUNT = 14;
 
@@ -8,33 +10,37 @@ export const PRESET_DAY_COUNTS = [1, 7, 14, 30, 90];
 
 /** Inclusive ISO dates in the organisation's timezone. */
 export interface DateRange {
-  from: string;
-  to: string;
+  startDate: string;
+  endDate: string;
 }
 
 export function getToday(now: Date, timezone: string): string {
   return format(now, ISO_DATE_PATTERN, { in: tz(timezone) });
 }
 
-export function countDays({ from, to }: DateRange): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
+export function countDays({ startDate, endDate }: DateRange): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
 }
 
 function isIsoDate(text: string | null): text is string {
   return text?.length === ISO_DATE_PATTERN.length && isMatch(text, ISO_DATE_PATTERN);
 }
 
-/** Reads `from` and `to`, or a preset in `days`. Anything else gives the default range. */
+/** Reads `startDate` and `endDate`, or a preset in `days`. Anything else gives the default range. */
 export function parseDateRange(searchParams: URLSearchParams, today: string): DateRange {
-  const from = searchParams.get('from');
-  const to = searchParams.get('to');
-  if (isIsoDate(from) && isIsoDate(to) && from <= to) return { from, to };
+  const startDate = searchParams.get('startDate');
+  const endDate = searchParams.get('endDate');
+  if (isIsoDate(startDate) && isIsoDate(endDate) && startDate <= endDate)
+    return { startDate, endDate };
 
   const requestedDayCount = Number(searchParams.get('days'));
   const dayCount = PRESET_DAY_COUNTS.includes(requestedDayCount)
     ? requestedDayCount
     : DEFAULT_DAY_COUNT;
-  return { from: format(subDays(parseISO(today), dayCount - 1), ISO_DATE_PATTERN), to: today };
+  return {
+    startDate: format(subDays(parseISO(today), dayCount - 1), ISO_DATE_PATTERN),
+    endDate: today,
+  };
 }
 
 export function formatPreset(dayCount: number): string {
@@ -42,7 +48,6 @@ export function formatPreset(dayCount: number): string {
 }
 
 export function formatDateRange(range: DateRange, today: string): string {
-  if (range.to === today) return formatPreset(countDays(range));
-  const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium' });
-  return dateFormat.formatRange(parseISO(range.from), parseISO(range.to));
+  if (range.endDate === today) return formatPreset(countDays(range));
+  return formatIsoDateRange(range.startDate, range.endDate);
 }

@@ -1,6 +1,7 @@
 import { useSearchParams } from 'react-router';
 
 import { useMembership } from '../../hooks/use-membership';
+import { useNow } from '../../hooks/use-now';
 import { type DateRange, getToday, parseDateRange } from './date-range';
 
 interface DateRangeState {
@@ -12,11 +13,12 @@ interface DateRangeState {
 
 export function useDateRange(): DateRangeState {
   const [searchParams, setSearchParams] = useSearchParams();
-  const today = getToday(new Date(), useMembership().organisation.timezone);
+  const today = getToday(useNow(), useMembership().organisation.timezone);
   return {
     range: parseDateRange(searchParams, today),
     today,
     selectPreset: (dayCount) => setSearchParams({ days: String(dayCount) }, { replace: true }),
-    selectRange: ({ from, to }) => setSearchParams({ from, to }, { replace: true }),
+    selectRange: ({ startDate, endDate }) =>
+      setSearchParams({ startDate, endDate }, { replace: true }),
   };
 }

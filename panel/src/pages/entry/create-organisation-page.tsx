@@ -2,6 +2,7 @@ import { createOrganisationMutation } from '@hushblock/api-client/react-query';
 import { Button, Stack, Text, Title } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useNavigate } from 'react-router';
 
 import { getFieldErrors } from '../../api/errors';
 import { OrganisationFields } from '../../components/organisation-form/organisation-fields';
@@ -10,6 +11,7 @@ import { SignOutButton } from '../../components/sign-out-button';
 import { StandaloneLayout } from '../../shell/standalone-layout';
 
 export function CreateOrganisationPage(): ReactElement {
+  const navigate = useNavigate();
   const form = useOrganisationForm({
     name: '',
     type: 'school',
@@ -17,6 +19,7 @@ export function CreateOrganisationPage(): ReactElement {
   });
   const creation = useMutation({
     ...createOrganisationMutation(),
+    onSuccess: () => navigate('/dashboard', { replace: true }),
     onError: (error) => form.setErrors(getFieldErrors(error)),
   });
 

@@ -1,0 +1,54 @@
+import { Button, Flex, Stack } from '@mantine/core';
+import type { UseFormReturnType } from '@mantine/form';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+
+import { getFieldErrors } from '../../api/errors';
+import { showSuccess } from '../../utils/notifications';
+import { FormError } from '../form-error';
+import { closeDialog } from './open-dialog';
+
+interface DialogFormProps<Values extends object> {
+  form: UseFormReturnType<Values>;
+  submitLabel: string;
+  tone?: 'primary' | 'error';
+  successMessage?: string;
+  onSubmit: (values: Values) => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** Closes its dialog after a save. A refused save keeps the input and marks the fields at fault. */
+export function DialogForm<Values extends object>({
+  form,
+  submitLabel,
+  tone,
+  successMessage,
+  onSubmit,
+  children,
+}: DialogFormProps<Values>): ReactElement {
+  const mutation = useMutation({
+    mutationFn: onSubmit,
+    onSuccess: () => {
+      closeDialog();
+      if (successMessage) showSuccess(successMessage);
+    },
+    onError: (error) => form.setErrors(getFieldErrors(error)),
+  });
+
+  return (
+    <form noValidate onSubmit={form.onSubmit((values) => mutation.mutate(values))}>
+      <Stack>
+        {children}
+        <FormError error={mutation.error} inlineFields={Object.keys(form.values)} />
+        <Flex direction={{ base: 'column-reverse', sm: 'row' }} justify="flex-end" gap="xs" mt="xs">
+          <Button variant="subtle" onClick={closeDialog}>
+            Cancel
+          </Button>
+          <Button type="submit" color={tone} loading={mutation.isPending || mutation.isSuccess}>
+            {submitLabel}
+          </Button>
+        </Flex>
+      </Stack>
+    </form>
+  );
+}
