@@ -33,6 +33,7 @@ export interface FakeApiControls {
   expireAccessTokens: () => void;
   /** Expires every access token and refresh token. Device tokens stay valid. */
   expireSignIns: () => void;
+  revokeDeviceTokens: () => void;
 }
 
 export function createMember(
@@ -116,6 +117,9 @@ export function createControls(state: FakeApiState): FakeApiControls {
     },
     expireSignIns() {
       state.authSessions = [];
+    },
+    revokeDeviceTokens() {
+      for (const device of state.devices) device.token = null;
     },
   };
 }

@@ -29,6 +29,8 @@ export interface TestApp extends FakePhone {
 
 export interface MemberTestApp extends TestApp {
   member: FakeMember;
+  /** Of the same school, and never signed in on this phone. */
+  otherMember: FakeMember;
 }
 
 export interface PastLock extends Partial<LockSessionUpload> {
@@ -108,8 +110,12 @@ export async function createMemberTestApp(options: MemberOptions = {}): Promise<
     device: { cameraPermission: 'granted', notificationPermission: 'granted' },
     lockModule: { protection: { accessibility: true, overlay: true } },
   });
-  const member = testApp.api.addMember(testApp.organisation, testApp.account, options);
-  const memberTestApp = { ...testApp, member };
+  const { account, api, organisation } = testApp;
+  const memberTestApp = {
+    ...testApp,
+    member: api.addMember(organisation, account, options),
+    otherMember: api.addMember(organisation, api.addAccount('Noah Okafor', 'noah@example.com')),
+  };
   options.pastLocks?.forEach((pastLock) => addPastLock(memberTestApp, pastLock));
 
   const { app, auth, permissions, sync } = createServices(testApp.adapters, testApp.config);

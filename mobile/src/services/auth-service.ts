@@ -97,9 +97,10 @@ export function createAuthService(
       const { tokens } = credentials.getState();
       await stores.lock.updateState((state) => ({ ...state, endNotice: null }));
       await adapters.lockModule.setExemptPackages([]);
-      await account.updateState(getSignedOutAccount);
-      if (tokens) runInBackground(revokeSignIn(tokens));
+      // If the process dies after this write, the next launch sees an expired sign-in.
       await credentials.updateState(credentials.getInitialState);
+      if (tokens) runInBackground(revokeSignIn(tokens));
+      await account.updateState(getSignedOutAccount);
       await eraseDeletedMember();
       return 'signedOut';
     });

@@ -31,7 +31,7 @@ it(
       expect(model.violations).toEqual([]);
       expectAgreement(model, system);
       await expectDelivery(model, system, system.member);
-      await expectDelivery(model, system, system.sibling);
+      await expectDelivery(model, system, system.otherMember);
       expect(system.app.lockState.queue).toEqual([]);
     });
 

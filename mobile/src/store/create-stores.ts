@@ -2,6 +2,7 @@ import type { TokenPair } from '@hushblock/api-client';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Adapters } from '../adapters';
+import type { KeyValueStorage } from '../adapters/key-value-storage';
 import type { ProtectionState, ReadMethod } from '../adapters/lock-module';
 import type { NfcState } from '../adapters/nfc';
 import type { PermissionStatus } from '../adapters/permission';
@@ -72,7 +73,23 @@ export interface Stores {
   lock: PersistedStore<LockState>;
 }
 
+/**
+ * The keystore can fail to decrypt a value for good. Signing in again replaces the tokens, whereas
+ * a failed launch would keep a locked member from the reader.
+ */
+function treatReadFailureAsMissing(secureStorage: KeyValueStorage): KeyValueStorage {
+  return {
+    ...secureStorage,
+    getItem: (key) =>
+      secureStorage.getItem(key).catch((error: unknown) => {
+        console.warn(`Secure value ${key} cannot be read`, error);
+        return null;
+      }),
+  };
+}
+
 export function createStores({ storage, secureStorage }: Adapters): Stores {
+  const tokenStorage = treatReadFailureAsMissing(secureStorage);
   return {
     launch: createStore<LaunchState>(() => ({ status: 'loading' })),
     device: createStore<DeviceState>(() => ({
@@ -96,7 +113,7 @@ export function createStores({ storage, secureStorage }: Adapters): Stores {
       restoredMemberId: null,
     }),
     account: createPersistedStore(storage, 'account', SIGNED_OUT_ACCOUNT),
-    credentials: createPersistedStore<CredentialsState>(secureStorage, 'credentials', {
+    credentials: createPersistedStore<CredentialsState>(tokenStorage, 'credentials', {
       tokens: null,
       registration: null,
     }),

@@ -22,7 +22,7 @@ export async function ensureDeviceRegistered({
   const { data } = await api.sendAsAccount((options) => registerDevice({ ...options, body }));
   const { deviceToken } = deviceTokenSchema.validateSync(data);
   await stores.credentials.updateState((state) =>
-    getMemberId(stores.account.getState()) === memberId
+    state.tokens && getMemberId(stores.account.getState()) === memberId
       ? { ...state, registration: { memberId, deviceId, deviceToken } }
       : state,
   );

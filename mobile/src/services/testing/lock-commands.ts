@@ -8,7 +8,7 @@ import { flushPromises, MINUTE_MS } from './running-app';
 type Step<Argument> = (model: LockModel, system: LockSystem, argument: Argument) => unknown;
 
 const NO_ARGUMENT = fc.constant(null);
-const MEMBER_NAME = fc.constantFrom('member', 'sibling');
+const MEMBER_NAME = fc.constantFrom('member', 'otherMember');
 const NETWORK_FAULT = fc.constantFrom<NetworkFault[]>(
   'captivePortal',
   'proxyJson',

@@ -10,9 +10,8 @@ export type LockSystem = Awaited<ReturnType<typeof launchLockSystem>>['system'];
 /** One phone that two members use in turn, and a model that observes its durable state. */
 export async function launchLockSystem() {
   const testApp = await createMemberTestApp();
-  const { adapters, api, blocks, member, organisation, stores } = testApp;
+  const { adapters, blocks, stores } = testApp;
   blocks.scienceLab.defaultLockMinutes = 45;
-  const sibling = api.addMember(organisation, api.addAccount('Noah Okafor', 'noah@example.com'));
 
   const model = new LockModel();
   stores.storage.subscribe(({ lock }, previous) => {
@@ -26,7 +25,7 @@ export async function launchLockSystem() {
     }
   });
 
-  return { model, system: await launchTestApp({ ...testApp, sibling }) };
+  return { model, system: await launchTestApp(testApp) };
 }
 
 export function canWriteState({ app, stores }: LockSystem) {
@@ -43,13 +42,13 @@ export function expectAgreement(model: LockModel, { app, stores }: LockSystem) {
 
 /** Clears every fault, restarts the app and lets any active lock run out. */
 export async function recoverSystem(model: LockModel, system: LockSystem) {
-  const { api, app, controls, member, network, sibling } = system;
+  const { api, app, controls, member, network, otherMember } = system;
   app.killApp();
   network.setFault(null);
   network.deliverDelayedMessages();
   await flushPromises();
   controls.setDeviceState({ isOnline: true, isStorageFull: false });
-  [member, sibling].forEach(api.restoreMember);
+  [member, otherMember].forEach(api.restoreMember);
   await app.restartApp();
   model.advanceClock(12 * HOUR_MS);
   await app.advanceTime(12 * HOUR_MS);
