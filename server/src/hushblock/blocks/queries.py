@@ -9,7 +9,7 @@ from hushblock.auth.caller import Caller
 from hushblock.blocks.models import Block, BlockStatus
 from hushblock.blocks.payload import build_block_payload
 from hushblock.blocks.schemas import BlockPublic
-from hushblock.lock_sessions.models import LockSession
+from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
 from hushblock.schedules.models import Schedule
 from hushblock.scoping import is_in_organisation
 from hushblock.sorting import get_natural_sort_key
@@ -20,7 +20,7 @@ async def list_blocks(
 ) -> list[BlockPublic]:
     active_locks = (
         select(LockSession.block_id, func.count().label("lock_count"))
-        .where(is_in_organisation(caller, LockSession), col(LockSession.ended_at).is_(None))
+        .where(is_in_organisation(caller, LockSession), IS_ACTIVE)
         .group_by(col(LockSession.block_id))
         .subquery()
     )

@@ -6,7 +6,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from hushblock.auth.caller import Caller
 from hushblock.deletion.models import DeletionRequest
 from hushblock.devices.models import Device
-from hushblock.lock_sessions.models import LockSession
+from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
 from hushblock.members.models import Member
 from hushblock.members.schemas import (
     MemberDeletionRequest,
@@ -28,7 +28,7 @@ async def list_members(db_session: AsyncSession, caller: Caller, query: MemberQu
     statement = (
         select_in_organisation(caller, Member)
         .where(is_active if query.status == MemberStatus.ACTIVE else ~is_active)
-        .where(build_search_filter(query.search))
+        .where(build_search_filter(col(Member.display_name) + " " + Member.email, query.search))
         .order_by(fold_text(col(Member.display_name)), Member.email)
     )
     if query.role is not None:
@@ -46,7 +46,7 @@ async def load_member_details(
 ) -> list[MemberPublic]:
     """Add the device and state of each of `members` in one query, keeping their order."""
     locked_member_ids = select(LockSession.member_id).where(
-        is_in_organisation(caller, LockSession), col(LockSession.ended_at).is_(None)
+        is_in_organisation(caller, LockSession), IS_ACTIVE
     )
     rows = await db_session.exec(
         select(

@@ -1,13 +1,12 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from hushblock.deletion.models import DeletionStatus
-from hushblock.fields import MAX_EMAIL_LENGTH, NormalisedText
 from hushblock.members.models import MAX_EXEMPT_PACKAGE_LIMIT, MemberRole
+from hushblock.members.search import SearchText
 from hushblock.pagination import PageQuery
 from hushblock.schemas import RequestSchema, ResponseSchema
 
@@ -18,7 +17,7 @@ class MemberStatus(StrEnum):
 
 
 class MemberQuery(PageQuery):
-    search: Annotated[str, Field(max_length=MAX_EMAIL_LENGTH), NormalisedText] = ""
+    search: SearchText = ""
     role: MemberRole | None = None
     status: MemberStatus = MemberStatus.ACTIVE
 

@@ -10,6 +10,7 @@ from hushblock.audit.models import AuditAction
 from hushblock.audit.schemas import AuditDetails
 from hushblock.audit.service import record_audit_entry
 from hushblock.auth.caller import Caller
+from hushblock.database import has_rows
 from hushblock.deletion.models import DeletionRequest
 from hushblock.errors import ApiError
 from hushblock.events.publisher import publish_live_locks_change
@@ -125,7 +126,7 @@ async def reject_last_admin(db_session: AsyncSession, caller: Caller, member: Me
         col(Member.removed_at).is_(None),
         ~select(DeletionRequest).where(DeletionRequest.account_id == Member.account_id).exists(),
     )
-    if (await db_session.exec(other_admins.limit(1))).first() is None:
+    if not await has_rows(db_session, other_admins):
         raise ApiError(
             HTTPStatus.CONFLICT,
             "last_administrator",

@@ -21,8 +21,8 @@ ROSTER_HEADINGS = (
     "section",
     "department",
 )
-FULL_NAME_HEADINGS = ("fullname", "displayname", "name", "student", "pupil", "employee", "member")
-FIRST_NAME_HEADINGS = ("firstname", "givenname", "forename")
+FULL_NAME_HEADINGS = ("fullname", "displayname")
+NAME_HEADINGS = ("firstname", "givenname", "forename", "name", "student", "pupil")
 LAST_NAME_HEADINGS = ("lastname", "familyname", "surname")
 
 IGNORED_PREFIX = re.compile(r"^(student|pupil|employee|member|school|work)(?=.)")
@@ -36,7 +36,7 @@ def detect_column_mapping(headings: Sequence[str]) -> ColumnMapping:
         name_column=find_column(keys, FULL_NAME_HEADINGS),
     )
     if mapping.name_column is None:
-        mapping.name_column = find_column(keys, FIRST_NAME_HEADINGS)
+        mapping.name_column = find_column(keys, NAME_HEADINGS)
         mapping.last_name_column = find_column(keys, LAST_NAME_HEADINGS)
     return mapping
 

@@ -2,7 +2,6 @@
 
 import csv
 import io
-import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
@@ -10,18 +9,13 @@ from typing import NamedTuple
 
 import charset_normalizer
 
-from hushblock.roster_imports.columns import detect_column_mapping, get_mapped_columns
 from hushblock.roster_imports.errors import FileTooLargeError, UnreadableFileError
+from hushblock.roster_imports.layout import TableLayout, detect_table_layout
 from hushblock.roster_imports.schemas import MAX_COLUMNS, CodePage
 
 MAX_FILE_MEGABYTES = 5
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 MAX_ROWS = 50_000
-HEADER_SEARCH_LINES = 50
-HEADER_SAMPLE_LENGTH = 4000
-# In order of preference. A comma is last because it also occurs in unquoted headings.
-DELIMITERS = "\t;|,"
-EMAIL_ADDRESS_MARKER = re.compile(r"\w@\w")
 
 
 class CsvRow(NamedTuple):
@@ -44,19 +38,16 @@ def read_csv_table(content: bytes, code_page: CodePage) -> CsvTable:
         raise UnreadableFileError("This file is empty.")
 
     lines = io.StringIO(text, newline=None).readlines()
-    samples = [line[:HEADER_SAMPLE_LENGTH] for line in lines[:HEADER_SEARCH_LINES]]
-    start_index = find_table_start(samples)
-    delimiter = detect_delimiter(samples[start_index])
+    layout = detect_table_layout(lines)
     # Two rows more than the limit: the header, and one to detect that the limit is exceeded.
-    rows = list(islice(read_rows(lines, start_index, delimiter), MAX_ROWS + 2))
+    rows = list(islice(read_rows(lines, layout), MAX_ROWS + 2))
 
-    has_header = rows and not EMAIL_ADDRESS_MARKER.search(samples[start_index])
-    header_cells = rows.pop(0).cells if has_header else []
+    header_cells = rows.pop(0).cells if rows and layout.has_header else []
     if not rows:
         raise UnreadableFileError("This file has no rows below its headings.")
     if len(rows) > MAX_ROWS:
         raise FileTooLargeError(f"{MAX_ROWS:,} rows")
-    return CsvTable(build_headings(header_cells or [""] * len(rows[0].cells)), rows, encoding)
+    return CsvTable(build_headings(header_cells, rows), rows, encoding)
 
 
 def decode_content(content: bytes, code_page: CodePage) -> tuple[str, str]:
@@ -73,43 +64,16 @@ def decode_content(content: bytes, code_page: CodePage) -> tuple[str, str]:
     return str(match), match.encoding
 
 
-def find_table_start(lines: Sequence[str]) -> int:
-    """Return the index of the header, or of the first row if there is none, skipping any title."""
-    cells_by_line = [
-        [cell for cell in re.split(f"[{DELIMITERS}]", line) if cell.strip()] for line in lines
-    ]
-    for index, cells in enumerate(cells_by_line):
-        if len(get_mapped_columns(detect_column_mapping(cells))) >= 2:
-            return index
-
-    # The headings are unknown or absent. A header is at least as wide as the row below it.
-    for index, cells in enumerate(cells_by_line):
-        if len(cells) >= 2 and EMAIL_ADDRESS_MARKER.search(lines[index]):
-            return next(i for i, other in enumerate(cells_by_line) if len(other) >= len(cells))
-    raise UnreadableFileError(
-        "We couldn't find the table in this file. It needs a column of email addresses and a "
-        "column of class or team names, separated by commas, semicolons or tabs."
-    )
-
-
-def detect_delimiter(line: str) -> str:
-    """`line` must contain one of `DELIMITERS`."""
-    sniffer = csv.Sniffer()
-    sniffer.preferred = list(DELIMITERS)
-    # The sniffer's patterns for quoted text take polynomial time, so it is shown no quotes.
-    return sniffer.sniff(re.sub("[\"']", "", line), DELIMITERS).delimiter
-
-
-def read_rows(lines: Sequence[str], start_index: int, delimiter: str) -> Iterator[CsvRow]:
+def read_rows(lines: Sequence[str], layout: TableLayout) -> Iterator[CsvRow]:
     """Yield the rows that are not empty."""
     # Without `strict`, an unclosed quote would silently absorb the rows that follow it.
     reader = csv.reader(
-        lines[start_index:], delimiter=delimiter, skipinitialspace=True, strict=True
+        lines[layout.start_index :], delimiter=layout.delimiter, skipinitialspace=True, strict=True
     )
-    row_number = start_index
+    row_number = layout.start_index
     try:
-        for row_number, cells in enumerate(reader, start_index + 1):
-            if any(cell.strip() for cell in cells):
+        for row_number, cells in enumerate(reader, layout.start_index + 1):
+            if "".join(cells).strip():
                 yield CsvRow(row_number, cells)
     except csv.Error as error:
         raise UnreadableFileError(
@@ -117,7 +81,8 @@ def read_rows(lines: Sequence[str], start_index: int, delimiter: str) -> Iterato
         ) from error
 
 
-def build_headings(header_cells: Sequence[str]) -> list[str]:
-    if len(header_cells) > MAX_COLUMNS:
+def build_headings(header_cells: Sequence[str], rows: Sequence[CsvRow]) -> list[str]:
+    cells = header_cells or [""] * max(len(row.cells) for row in rows)
+    if len(cells) > MAX_COLUMNS:
         raise FileTooLargeError(f"{MAX_COLUMNS} columns")
-    return [cell.strip() or f"Column {number}" for number, cell in enumerate(header_cells, 1)]
+    return [cell.strip() or f"Column {number}" for number, cell in enumerate(cells, 1)]

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from hushblock.auth.dependencies import AdminCaller, StaffOrAdminCaller
+from hushblock.auth.dependencies import AdminCaller
 from hushblock.dependencies import DbSession
 from hushblock.pagination import PageQuery
 from hushblock.rosters import entries, queries, service, staff, unsupported_phones
@@ -23,8 +23,7 @@ router = APIRouter(tags=["rosters"])
 
 
 @router.get("/admin/rosters")
-async def list_rosters(db_session: DbSession, caller: StaffOrAdminCaller) -> RosterList:
-    """List rosters by name. Staff receive only the ones that they are assigned to."""
+async def list_rosters(db_session: DbSession, caller: AdminCaller) -> RosterList:
     return RosterList(items=await queries.list_rosters(db_session, caller))
 
 
