@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
-import { type Client, createClient } from '@hushblock/api-client/client';
+import type { Client } from '@hushblock/api-client/client';
 
 import testLogins from '../../dev/seed/test-logins.json' with { type: 'json' };
 import { signUp } from '../../dev/stack/api-sign-in';
+import { createApiClient } from './api-client';
 import type { Backend } from './backend';
 
 /** The password of the seed's logins and of every account that `createAccount` creates. */
@@ -24,10 +25,5 @@ export function createEmailAddress(displayName = 'test'): string {
 export async function createAccount(backend: Backend, displayName: string): Promise<TestAccount> {
   const email = createEmailAddress(displayName);
   const { accessToken } = await signUp(backend, { email, displayName, password: TEST_PASSWORD });
-  const client = createClient({
-    baseURL: backend.serverUrl,
-    headers: { Authorization: `Bearer ${accessToken}` },
-    throwOnError: true,
-  });
-  return { email, displayName, client };
+  return { email, displayName, client: createApiClient(backend.serverUrl, accessToken) };
 }

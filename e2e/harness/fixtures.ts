@@ -1,7 +1,7 @@
 import type { OrganisationType } from '@hushblock/api-client';
 import { test as base, type BrowserContext, expect, type Page } from '@playwright/test';
 
-import { type Backend, getSharedBackend } from './backend';
+import { type Backend, getSharedBackend, startBackend } from './backend';
 import { createTestOrganisation, type TestOrganisation } from './organisation';
 import { collectPageErrors } from './page-errors';
 import { PhoneDriver } from './phone-driver';
@@ -10,6 +10,8 @@ import { signInWithPassword } from './sign-in-page';
 export { expect };
 
 interface Fixtures {
+  /** Starts a server on an empty database for each test, instead of using the shared one. */
+  hasOwnBackend: boolean;
   backend: Backend;
   organisationName: string;
   organisationType: OrganisationType;
@@ -24,11 +26,16 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  hasOwnBackend: [false, { option: true }],
   organisationName: ['Hillcrest School', { option: true }],
   organisationType: ['school', { option: true }],
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  backend: ({}, provide) => provide(getSharedBackend()),
+  backend: async ({ hasOwnBackend }, provide) => {
+    if (!hasOwnBackend) return provide(getSharedBackend());
+    const { backend, stopBackend } = await startBackend(getSharedBackend().previewUrl);
+    await provide(backend);
+    await stopBackend();
+  },
 
   baseURL: ({ backend }, provide) => provide(backend.serverUrl),
 

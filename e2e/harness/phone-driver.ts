@@ -34,6 +34,8 @@ export class PhoneDriver {
   }
 
   async openPreview({ previewUrl, serverUrl, devToolsUrl }: Backend) {
+    // A development bundle connects to Metro, which does not run here.
+    await this.page.routeWebSocket(/\/(hot|message)$/, () => undefined);
     const query = new URLSearchParams({ serverUrl, devToolsUrl, panelUrl: `${serverUrl}/panel/` });
     await this.page.goto(`${previewUrl}/?${query}`);
     await this.getButton('Sign in').waitFor();
@@ -79,6 +81,19 @@ export class PhoneDriver {
     await this.expectLocked();
   }
 
+  async unlockWithBlock({ payload }: { payload: string }) {
+    // The app drops a payload that repeats within 3 s.
+    await this.advanceTime({ seconds: 4 });
+    await this.tapTag(payload);
+    await this.dismissLockEndedSheet();
+  }
+
+  /** Opens History and returns the entries of the block with this label. */
+  async findHistoryEntries({ label }: { label: string }): Promise<Locator> {
+    await this.openTab('History');
+    return this.app.getByRole('button', { name: label });
+  }
+
   /** Waits for the "Lock ended" sheet and closes it. */
   async dismissLockEndedSheet() {
     await this.getButton('Done').click();
@@ -102,6 +117,11 @@ export class PhoneDriver {
 
   getDeviceState() {
     return this.runOnPhone(({ stores }) => stores.device.getState(), null);
+  }
+
+  /** Returns everything that the app and the lock module have stored, as JSON. */
+  dumpStorage() {
+    return this.runOnPhone((phone) => JSON.stringify(phone.exportState()), null);
   }
 
   setDeviceState(changes: Partial<FakeDeviceState>) {

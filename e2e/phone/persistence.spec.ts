@@ -1,0 +1,48 @@
+import { listLockSessionRows } from '../harness/lock-sessions';
+import { expect, test } from '../harness/member-fixtures';
+import { getYesterdayAt } from '../harness/time';
+
+test('a reboot keeps apps covered until the block is tapped again', async ({
+  phone,
+  member,
+  block,
+}) => {
+  await phone.setUpMember(member);
+  await phone.lockWithBlock(block);
+
+  await phone.reboot();
+
+  await phone.systemUi.getByRole('button', { name: 'Chatter' }).click();
+  await phone.overlay.getByRole('button', { name: 'open Hushblock' }).click();
+  await phone.expectLocked();
+  await phone.unlockWithBlock(block);
+});
+
+test('a lock that expires while the app is not running ends at its deadline', async ({
+  phone,
+  member,
+  block,
+}) => {
+  await phone.setWallClock(getYesterdayAt('08:00'));
+  await phone.setUpMember(member);
+  await phone.lockWithBlock(block);
+  await phone.reboot();
+
+  await phone.advanceTime({ hours: 14 });
+  await phone.openApp('hushblock');
+
+  await phone.dismissLockEndedSheet();
+  await expect(await phone.findHistoryEntries(block)).toContainText(/12\sh.*Timeout/);
+});
+
+test('History returns after a reinstall', async ({ phone, backend, member, block }) => {
+  await phone.setUpMember(member);
+  await phone.lockWithBlock(block);
+  await phone.unlockWithBlock(block);
+  await expect.poll(() => listLockSessionRows(backend, member)).toMatchObject([{ state: 'ended' }]);
+
+  await phone.reinstall();
+  await phone.setUpMember(member);
+
+  await expect(await phone.findHistoryEntries(block)).toContainText('Tap');
+});
