@@ -1,12 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
-from hushblock.fields import MAX_EMAIL_LENGTH, NormalisedText
 from hushblock.lock_sessions.models import ReadMethod
+from hushblock.members.search import SearchText
 from hushblock.pagination import PageQuery
 from hushblock.schemas import ResponseSchema
 
@@ -28,7 +27,7 @@ class LiveLockStatus(StrEnum):
 class LiveLocksQuery(PageQuery):
     roster_id: UUID | None = None
     block_id: UUID | None = Field(default=None, description="Hides the locks on other blocks.")
-    search: Annotated[str, Field(max_length=MAX_EMAIL_LENGTH), NormalisedText] = ""
+    search: SearchText = ""
 
 
 class LiveLockRow(ResponseSchema):

@@ -18,7 +18,7 @@ from hushblock.live_locks.schemas import (
     LiveLockStatus,
 )
 from hushblock.members.models import MemberRole
-from hushblock.members.search import fold_text
+from hushblock.members.search import build_search_filter, fold_text
 from hushblock.organisations.models import OrganisationType
 from hushblock.organisations.service import get_organisation
 from hushblock.rosters.access import get_roster
@@ -43,7 +43,7 @@ async def list_live_locks(
     if query.block_id is not None:
         block = await get_in_organisation(db_session, caller, Block, query.block_id)
         conditions.append(rows.c.block_id.is_(None) | (rows.c.block_id == block.id))
-    is_match = func.strpos(fold_text(rows.c.display_name), fold_text(literal(query.search))) > 0
+    is_match = build_search_filter(rows.c.display_name, query.search)
 
     connection = await db_session.connection()
     person_count = func.count(rows.c.email.distinct())
