@@ -16,6 +16,8 @@ export interface ApiServerOptions {
   /** Further server settings, which override the ones derived here. */
   settings?: Record<string, string>;
   uvicornArguments?: string[];
+  /** The import path of an application factory to run in place of the product's. */
+  applicationFactory?: string;
 }
 
 export interface ApiServer {
@@ -44,15 +46,18 @@ export function buildServerEnvironment(options: ApiServerOptions): Record<string
 }
 
 /** The arguments of `poetry` that run the server on the loopback interface. */
-export function buildServerArguments(port: number): string[] {
-  const application = ['hushblock.app:create_app', '--factory'];
+export function buildServerArguments(
+  port: number,
+  applicationFactory = 'hushblock.app:create_app',
+): string[] {
+  const application = [applicationFactory, '--factory'];
   return ['run', 'uvicorn', ...application, '--port', String(port), '--log-level', 'warning'];
 }
 
 export async function startApiServer(options: ApiServerOptions): Promise<ApiServer> {
   const url = `http://localhost:${options.port}`;
   const serverArguments = [
-    ...buildServerArguments(options.port),
+    ...buildServerArguments(options.port, options.applicationFactory),
     ...(options.uvicornArguments ?? []),
   ];
   const subprocess = execa('poetry', serverArguments, {
