@@ -7,4 +7,5 @@ pytest_plugins = [
     "tests.support.records",
     "tests.support.clients",
     "tests.support.server_process",
+    "tests.support.sign_in",
 ]

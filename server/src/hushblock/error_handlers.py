@@ -11,7 +11,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from hushblock.errors import ApiError, InvalidFieldsError
+from hushblock.errors import ApiError, BodyTooLargeError, InvalidFieldsError
 from hushblock.validation_messages import format_validation_message
 
 logger = logging.getLogger(__name__)
@@ -53,6 +53,8 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
 
 
 async def handle_http_exception(_request: Request, error: HTTPException) -> Response:
+    if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
+        return BodyTooLargeError().to_response()
     code = HTTPStatus(error.status_code).name.lower()
     return ApiError(error.status_code, code, error.detail, headers=error.headers).to_response()
 

@@ -40,6 +40,13 @@ class NotFoundError(ApiError):
         super().__init__(HTTPStatus.NOT_FOUND, "not_found", "We couldn't find that.")
 
 
+class BodyTooLargeError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            HTTPStatus.REQUEST_ENTITY_TOO_LARGE, "body_too_large", "That is too large to send."
+        )
+
+
 class InvalidFieldsError(ApiError):
     def __init__(self, fields: dict[str, str]) -> None:
         super().__init__(

@@ -1,13 +1,15 @@
 """Serves the built administrator's panel."""
 
+from http import HTTPStatus
 from pathlib import Path
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.responses import RedirectResponse
 from fastapi.staticfiles import StaticFiles
 
 from hushblock.error_handlers import register_error_handlers
+from hushblock.errors import ApiError
 from hushblock.middleware.default_headers import DefaultHeadersMiddleware
 from hushblock.security_headers import BASE_CONTENT_SECURITY_POLICY, ONE_YEAR_SECONDS
 
@@ -27,8 +29,14 @@ ASSET_HEADERS = {"Cache-Control": f"public, max-age={ONE_YEAR_SECONDS}, immutabl
 
 def mount_panel(app: FastAPI, directory: Path) -> None:
     """`directory` need not exist, so that the API runs without a panel build."""
+
+    def require_build() -> None:
+        if not directory.is_dir():
+            message = "PANEL_DIRECTORY does not exist. Build the panel first."
+            raise ApiError(HTTPStatus.NOT_FOUND, "panel_not_built", message)
+
     assets = StaticFiles(directory=directory / "assets", check_dir=False)
-    panel_app = FastAPI(openapi_url=None)
+    panel_app = FastAPI(openapi_url=None, dependencies=[Depends(require_build)])
     panel_app.mount("/assets", DefaultHeadersMiddleware(assets, ASSET_HEADERS))
     panel_app.frontend("/", directory=directory, check_dir=False)
     panel_app.add_middleware(DefaultHeadersMiddleware, headers=PAGE_HEADERS)

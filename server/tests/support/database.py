@@ -63,4 +63,15 @@ def database_url():
 def empty_database(database_url):
     """DELETE is much faster than TRUNCATE on tables of a few rows."""
     with psycopg.connect(database_url) as connection:
+        connection.execute("SET lock_timeout = '20s'")
         connection.execute(";".join(f"DELETE FROM {name}" for name in reversed(TABLE_NAMES)))
+
+
+@contextmanager
+def add_temporary_constraint(database_url, table_name, definition):
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        connection.execute(f"ALTER TABLE {table_name} ADD CONSTRAINT test_only {definition}")
+        try:
+            yield
+        finally:
+            connection.execute(f"ALTER TABLE {table_name} DROP CONSTRAINT test_only")

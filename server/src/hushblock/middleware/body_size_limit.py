@@ -4,7 +4,7 @@ from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from hushblock.errors import ApiError
+from hushblock.errors import BodyTooLargeError
 
 DEFAULT_MAX_BODY_BYTES = 256 * 1024
 
@@ -29,10 +29,7 @@ class BodySizeLimitMiddleware:
 
         await self.app(scope, receive, send_unless_refused)
         if is_refused:
-            error = ApiError(
-                HTTPStatus.REQUEST_ENTITY_TOO_LARGE, "body_too_large", "That is too large to send."
-            )
-            await error.to_response()(scope, receive, send)
+            await BodyTooLargeError().to_response()(scope, receive, send)
 
 
 def is_plain_text_refusal(message: Message) -> bool:

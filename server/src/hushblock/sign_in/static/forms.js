@@ -1,15 +1,15 @@
-function connectCodeCells(control) {
-  const input = control.querySelector('input');
-  const cells = control.querySelectorAll('.code-cell');
-
+/**
+ * @param {HTMLInputElement} input
+ * @param {NodeListOf<Element>} cells
+ */
+function connectCodeCells(input, cells) {
   function renderCells() {
     // maxlength would cut a pasted "123 456" before its space is removed.
     const digits = input.value.replace(/\D/g, '').slice(0, cells.length);
-    if (input.value !== digits) {
-      input.value = digits;
-    }
-    const firstIndex = Math.min(input.selectionStart, cells.length - 1);
-    const lastIndex = Math.max(firstIndex, input.selectionEnd - 1);
+    if (input.value !== digits) input.value = digits;
+
+    const firstIndex = Math.min(input.selectionStart ?? 0, cells.length - 1);
+    const lastIndex = Math.max(firstIndex, (input.selectionEnd ?? 0) - 1);
     cells.forEach((cell, index) => {
       cell.textContent = digits.charAt(index);
       cell.classList.toggle('is-active', index >= firstIndex && index <= lastIndex);
@@ -17,13 +17,17 @@ function connectCodeCells(control) {
   }
 
   input.addEventListener('input', renderCells);
+  // A pasted code replaces the digits that were typed before it.
+  input.addEventListener('paste', () => input.select());
   document.addEventListener('selectionchange', renderCells);
   renderCells();
 }
 
-function connectPasswordToggle(control) {
-  const input = control.querySelector('input');
-  const toggle = control.querySelector('button');
+/**
+ * @param {HTMLInputElement} input
+ * @param {Element} toggle
+ */
+function connectPasswordToggle(input, toggle) {
   toggle.addEventListener('click', () => {
     const shouldShow = input.type === 'password';
     input.type = shouldShow ? 'text' : 'password';
@@ -31,7 +35,10 @@ function connectPasswordToggle(control) {
   });
 }
 
-// A code works once, so a second submission would replace a success with an error.
+/**
+ * A code works once, so a second submission would replace a success with an error.
+ * @param {HTMLFormElement} form
+ */
 function preventRepeatedSubmission(form) {
   form.addEventListener('submit', (event) => {
     if (form.querySelector('[aria-busy]')) {
@@ -46,6 +53,15 @@ function preventRepeatedSubmission(form) {
   });
 }
 
-document.querySelectorAll('.code-control').forEach(connectCodeCells);
-document.querySelectorAll('.password-control').forEach(connectPasswordToggle);
+const codeInput = document.getElementById('code');
+if (codeInput instanceof HTMLInputElement) {
+  connectCodeCells(codeInput, document.querySelectorAll('.code-cell'));
+}
+
+const passwordInput = document.getElementById('password');
+const passwordToggle = document.querySelector('.password-toggle');
+if (passwordInput instanceof HTMLInputElement && passwordToggle) {
+  connectPasswordToggle(passwordInput, passwordToggle);
+}
+
 document.querySelectorAll('form').forEach(preventRepeatedSubmission);

@@ -83,5 +83,6 @@ input {
   *,
   ::after {
     animation: none !important;
+    transition: none !important;
   }
 }

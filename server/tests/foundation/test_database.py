@@ -1,0 +1,34 @@
+import asyncio
+
+from tests.support.database import add_temporary_constraint, terminate_connections
+from tests.support.network import LOOPBACK_HOST, find_free_port
+from tests.support.responses import get_error
+
+
+async def test_failed_commit_is_not_reported_as_success(
+    start_server, create_member_client, database_url, admin, other_organisation
+):
+    client = await create_member_client(admin, server=await start_server())
+
+    # PostgreSQL checks a deferred constraint at the commit, after the route has returned.
+    with add_temporary_constraint(database_url, "organisation", "UNIQUE (name) INITIALLY DEFERRED"):
+        response = await client.patch("/admin/organisation", json={"name": other_organisation.name})
+
+    assert get_error(response) == (500, "internal_error")
+
+
+async def test_first_request_after_dropped_connections_succeeds(anonymous_client, database_url):
+    await anonymous_client.get("/health")
+    await asyncio.to_thread(terminate_connections, database_url)
+
+    response = await anonymous_client.get("/health")
+
+    assert response.json() == {"status": "ok"}
+
+
+async def test_health_fails_while_the_database_is_unreachable(start_server, create_client):
+    server = await start_server(DATABASE_URL=f"postgresql://{LOOPBACK_HOST}:{find_free_port()}/db")
+
+    response = await create_client(server=server).get("/health")
+
+    assert get_error(response) == (503, "service_unavailable")
