@@ -3,11 +3,12 @@ import { cpSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { before, test } from 'node:test';
 
-import { AndroidConfig } from 'expo/config-plugins';
+import configPlugins, { type AndroidManifest } from 'expo/config-plugins';
 
 import { APP_DIRECTORY, createTemporaryDirectory, listFiles, runTool } from './project';
 
-const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
+const { getMainApplicationOrThrow, readAndroidManifestAsync } =
+  configPlugins.AndroidConfig.Manifest;
 
 const EXPECTED_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
@@ -31,7 +32,7 @@ interface ExpoProject {
 }
 
 const projectDirectory = createTemporaryDirectory();
-let appManifest: AndroidConfig.Manifest.AndroidManifest;
+let appManifest: AndroidManifest;
 
 // Prebuild runs in a copy, so that it neither creates nor overwrites mobile/android.
 before(async () => {
@@ -88,7 +89,7 @@ function isRemoved(element: ManifestElement): boolean {
   return element.$['tools:node'] === 'remove';
 }
 
-function getPermissions({ manifest }: AndroidConfig.Manifest.AndroidManifest): ManifestElement[] {
+function getPermissions({ manifest }: AndroidManifest): ManifestElement[] {
   return [...(manifest['uses-permission'] ?? []), ...(manifest['uses-permission-sdk-23'] ?? [])];
 }
 

@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
 
-export const APP_DIRECTORY = path.resolve(__dirname, '..');
+import { ROOT_DIRECTORY } from '../stack/directories';
+
+export const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 
 /** Runs an installed command-line tool and returns its standard output. */
 export function runTool(command: string, commandArguments: string[], cwd = APP_DIRECTORY): string {

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { XML } from 'expo/config-plugins';
+import configPlugins from 'expo/config-plugins';
 
 import { APP_DIRECTORY, listFiles } from './project';
 
@@ -20,7 +20,7 @@ const coreFiles = listFiles(path.join(MODULE_DIRECTORY, 'core/src/main'), /\.kt$
 
 void test('every XML file is well formed', async () => {
   for (const file of xmlFiles) {
-    await assert.doesNotReject(XML.parseXMLAsync(readFileSync(file, 'utf8')), file);
+    await assert.doesNotReject(configPlugins.XML.parseXMLAsync(readFileSync(file, 'utf8')), file);
   }
 });
 
