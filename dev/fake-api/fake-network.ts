@@ -21,13 +21,17 @@ const SUBSTITUTE_RESPONSES = {
   serverError: { status: 503, body: 'Service Unavailable' },
 } satisfies Record<string, FakeResponse>;
 
-export type NetworkFault =
-  | keyof typeof SUBSTITUTE_RESPONSES
-  | 'timeout'
-  | 'lostResponse'
-  | 'repeatedRequest'
-  | 'delayedRequest'
-  | 'delayedResponse';
+/** Faults under which the app gets no answer from the API. */
+export const FAILING_FAULTS = [
+  ...(Object.keys(SUBSTITUTE_RESPONSES) as (keyof typeof SUBSTITUTE_RESPONSES)[]),
+  'timeout',
+  'lostResponse',
+] as const;
+
+/** Faults that hold a message until `deliverDelayedMessages`. */
+export const REORDERING_FAULTS = ['repeatedRequest', 'delayedRequest', 'delayedResponse'] as const;
+
+export type NetworkFault = (typeof FAILING_FAULTS)[number] | (typeof REORDERING_FAULTS)[number];
 
 export interface FakeNetwork {
   httpTransport: AxiosAdapter;

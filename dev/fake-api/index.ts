@@ -1,5 +1,11 @@
 export { createFakeApi, type FakeApi } from './create-fake-api';
-export { createFakeNetwork, type FakeNetwork, type NetworkFault } from './fake-network';
+export {
+  createFakeNetwork,
+  FAILING_FAULTS,
+  type FakeNetwork,
+  type NetworkFault,
+  REORDERING_FAULTS,
+} from './fake-network';
 export {
   createUuidSequence,
   type FakeAccount,

@@ -7,8 +7,8 @@ export interface AccountState {
   hasCompletedPermissions: boolean;
   /** Never uploaded. */
   essentialPackageNames: string[];
-  /** Set by a sign-out that follows a deletion request, until that member's data is erased. */
-  memberIdToErase: string | null;
+  /** Set by a sign-out that follows a deletion request, until the phone's copy is erased. */
+  pendingErasure: { memberId: string | null } | null;
 }
 
 export const SIGNED_OUT_ACCOUNT: AccountState = {
@@ -16,7 +16,7 @@ export const SIGNED_OUT_ACCOUNT: AccountState = {
   isSignInExpired: false,
   hasCompletedPermissions: false,
   essentialPackageNames: [],
-  memberIdToErase: null,
+  pendingErasure: null,
 };
 
 export function getMemberId({ profile }: AccountState): string | null {
@@ -27,11 +27,9 @@ export function isSignedIn({ profile, isSignInExpired }: AccountState): boolean 
   return profile !== null && !isSignInExpired;
 }
 
-export function getSignedOutAccount({ profile, memberIdToErase }: AccountState): AccountState {
-  return {
-    ...SIGNED_OUT_ACCOUNT,
-    memberIdToErase: profile?.deletionRequestedAt ? getUploadingMemberId(profile) : memberIdToErase,
-  };
+export function getSignedOutAccount({ profile, pendingErasure }: AccountState): AccountState {
+  if (!profile?.deletionRequestedAt) return { ...SIGNED_OUT_ACCOUNT, pendingErasure };
+  return { ...SIGNED_OUT_ACCOUNT, pendingErasure: { memberId: getUploadingMemberId(profile) } };
 }
 
 /** Changes nothing if `accountId` has signed out since the request that produced `changes`. */

@@ -1,6 +1,6 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import type { LockEnd, LockRequest, ReadMethod } from '../adapters/lock-module';
+import type { LockEnd, LockRequest } from '../adapters/lock-module';
 import type { BlockCheck } from './block';
 import { findScheduledEnd } from './schedule';
 
@@ -8,16 +8,9 @@ export const MAX_LOCK_DURATION_MS = 12 * millisecondsInHour;
 
 export type SyncState = 'pending' | 'synced' | 'rejected';
 
-interface LockSessionFields {
+interface LockSessionFields extends Omit<LockRequest, 'lockSessionId'> {
   id: string;
   memberId: string;
-  deviceId: string;
-  blockId: string;
-  blockLabel: string;
-  startMethod: ReadMethod;
-  startedAtMs: number;
-  scheduledEndAtMs: number | null;
-  hardEndAtMs: number;
   interrupted: boolean;
   clockChanged: boolean;
   syncState: SyncState;

@@ -23,6 +23,10 @@ export interface LockState {
   endNotice: EndNotice | null;
 }
 
+export function applyLockStart(state: LockState, activeLockSession: ActiveLockSession): LockState {
+  return { ...state, activeLockSession, endNotice: null };
+}
+
 export function applyLockEnd(state: LockState, end: LockEnd): LockState {
   if (!state.activeLockSession) return state;
   const lockSession = endLockSession(state.activeLockSession, end);

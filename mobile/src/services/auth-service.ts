@@ -80,16 +80,16 @@ export function createAuthService(
     return 'signedIn';
   }
 
-  async function eraseDeletedMember(): Promise<void> {
-    const { memberIdToErase } = account.getState();
-    if (!memberIdToErase) return;
+  async function runPendingErasure(): Promise<void> {
+    const { pendingErasure } = account.getState();
+    if (!pendingErasure) return;
     await stores.lock.updateState((state) => ({
       ...state,
-      queue: state.queue.filter(({ memberId }) => memberId !== memberIdToErase),
+      queue: state.queue.filter(({ memberId }) => memberId !== pendingErasure.memberId),
     }));
     await history.eraseHistory();
     await deleteUnreadableValues(adapters.storage);
-    await account.updateState((state) => ({ ...state, memberIdToErase: null }));
+    await account.updateState((state) => ({ ...state, pendingErasure: null }));
   }
 
   function signOut(): Promise<'signedOut' | 'locked'> {
@@ -101,7 +101,7 @@ export function createAuthService(
       await credentials.updateState(credentials.getInitialState);
       if (tokens) runInBackground(revokeSignIn(tokens));
       await account.updateState(getSignedOutAccount);
-      await eraseDeletedMember();
+      await runPendingErasure();
       return 'signedOut';
     });
   }
@@ -118,7 +118,7 @@ export function createAuthService(
     const { profile, isSignInExpired } = account.getState();
     // Processing the request deletes the account's tokens, which the phone sees as an expiry.
     if (isSignInExpired && profile?.deletionRequestedAt) await signOut();
-    await eraseDeletedMember();
+    await runPendingErasure();
   }
 
   return { signIn, signOut, requestDeletion, completeDeletion };

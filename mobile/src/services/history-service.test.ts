@@ -32,10 +32,10 @@ describe('loading', () => {
     });
   });
 
-  it('adds one month with loadOlder', async () => {
+  it('adds only the months back to the requested time', async () => {
     const { app, history } = await launchWithHistory(100);
 
-    await history.loadOlder();
+    await history.loadSince(Date.parse('2026-12-14T00:00Z'));
 
     expect(app.historyEntries).toHaveLength(12 + 31);
   });
@@ -45,7 +45,7 @@ describe('loading', () => {
     const { adapters, app, history } = await launchWithHistory(100);
     jest.spyOn(adapters.storage, 'getItem').mockRejectedValue(new Error('Database is locked'));
 
-    await history.loadOlder();
+    await history.loadSince(Date.parse('2026-12-14T00:00Z'));
 
     expect(app.services.stores.history.getState().status).toBe('failed');
   });

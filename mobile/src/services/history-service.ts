@@ -12,9 +12,8 @@ import type { ServiceContext } from './service-context';
 export interface HistoryService {
   /** Empties the history store, then loads the current member's current week. */
   openHistory: () => Promise<void>;
+  /** Extends the history store back to `timeMs`. A failure sets its status instead of rejecting. */
   loadSince: (timeMs: number) => Promise<void>;
-  /** Loads one more stored month. */
-  loadOlder: () => Promise<void>;
   /** `onConflict` applies to a stored entry with the same id. Resolves to the number added. */
   saveEntries: (
     memberId: string,
@@ -28,13 +27,8 @@ export interface HistoryService {
 /** The part of one member's history that is in memory. */
 interface LoadedRange {
   memberId: string;
-  oldestMonth: string;
+  sinceMs: number;
   entriesByMonth: Map<string, HistoryEntry[]>;
-}
-
-/** Entries are filed by their start, so a lock that overlaps `timeMs` can be a month earlier. */
-function getOldestOverlappingMonth(timeMs: number): string {
-  return getMonth(timeMs - MAX_LOCK_DURATION_MS);
 }
 
 export function createHistoryService({ adapters, stores }: ServiceContext): HistoryService {
@@ -43,7 +37,9 @@ export function createHistoryService({ adapters, stores }: ServiceContext): Hist
   let currentRange: LoadedRange | null = null;
 
   async function publishRange(range: LoadedRange): Promise<void> {
-    const { memberId, oldestMonth, entriesByMonth } = range;
+    const { memberId, sinceMs, entriesByMonth } = range;
+    // Entries are filed by their start, so a lock that overlaps sinceMs can be a month earlier.
+    const oldestMonth = getMonth(sinceMs - MAX_LOCK_DURATION_MS);
     const storedMonths = await archive.listMonths(memberId);
     const months = storedMonths.filter((month) => month >= oldestMonth);
     for (const month of months.filter((candidate) => !entriesByMonth.has(candidate))) {
@@ -57,18 +53,12 @@ export function createHistoryService({ adapters, stores }: ServiceContext): Hist
     });
   }
 
-  /** Extends the range back to the month that `findMonth` gives, if that month is older. */
-  async function extendRange(
-    findMonth: (range: LoadedRange) => Promise<string | undefined>,
-  ): Promise<void> {
+  async function loadSince(timeMs: number): Promise<void> {
     const range = currentRange;
     if (!range) return;
+    range.sinceMs = Math.min(range.sinceMs, timeMs);
     try {
-      await mutex.runExclusive(async () => {
-        const month = await findMonth(range);
-        if (month && month < range.oldestMonth) range.oldestMonth = month;
-        await publishRange(range);
-      });
+      await mutex.runExclusive(() => publishRange(range));
     } catch (error) {
       console.warn('Loading history failed', error);
       stores.history.setState({ status: 'failed' });
@@ -77,13 +67,13 @@ export function createHistoryService({ adapters, stores }: ServiceContext): Hist
 
   function openHistory(): Promise<void> {
     const memberId = getMemberId(stores.account.getState());
-    const oldestMonth = getOldestOverlappingMonth(getWeekStartMs(adapters.clock.getNowMs()));
-    currentRange = memberId ? { memberId, oldestMonth, entriesByMonth: new Map() } : null;
+    const sinceMs = getWeekStartMs(adapters.clock.getNowMs());
+    currentRange = memberId ? { memberId, sinceMs, entriesByMonth: new Map() } : null;
     stores.history.setState({
       ...stores.history.getInitialState(),
       isRestored: memberId !== null && stores.installation.getState().restoredMemberId === memberId,
     });
-    return extendRange(async () => oldestMonth);
+    return loadSince(sinceMs);
   }
 
   async function saveEntries(
@@ -111,11 +101,7 @@ export function createHistoryService({ adapters, stores }: ServiceContext): Hist
 
   return {
     openHistory,
-    loadSince: (timeMs) => extendRange(async () => getOldestOverlappingMonth(timeMs)),
-    loadOlder: () =>
-      extendRange(async ({ memberId, oldestMonth }) =>
-        (await archive.listMonths(memberId)).find((month) => month < oldestMonth),
-      ),
+    loadSince,
     saveEntries: (...parameters) => mutex.runExclusive(() => saveEntries(...parameters)),
     async markRestored(restoredMemberId) {
       await stores.installation.updateState((state) => ({ ...state, restoredMemberId }));

@@ -30,8 +30,8 @@ it(
 
       expect(model.violations).toEqual([]);
       expectAgreement(model, system);
-      await expectDelivery(model, system, system.member);
       await expectDelivery(model, system, system.otherMember);
+      await expectDelivery(model, system, system.member);
       expect(system.app.lockState.queue).toEqual([]);
     });
 

@@ -11,7 +11,7 @@ import { discardOtherMemberBlockChecks } from './sync/block-checks';
 import { updateModuleCredentials } from './sync/device-registration';
 import type { SyncService } from './sync/sync-service';
 
-export const RELEASE_POLL_INTERVAL_MS = 5 * 60_000;
+const RELEASE_POLL_INTERVAL_MS = 5 * 60_000;
 
 export interface EventTargets {
   auth: AuthService;

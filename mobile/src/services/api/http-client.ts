@@ -3,7 +3,7 @@ import { type AxiosAdapter, type AxiosError, type AxiosResponse, HttpStatusCode 
 
 import { createResponseError, RequestError } from './request-error';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const BODYLESS_STATUSES: number[] = [HttpStatusCode.NoContent, HttpStatusCode.NotModified];
 

@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { getMemberId } from '../../domain/account';
 import type { BlockCheck, BlockRead } from '../../domain/block';
 import { calculateDeadlines, createLockSession, getDeadline } from '../../domain/lock-session';
+import { applyLockStart } from '../../domain/lock-state';
 import { decideRead, type ReadResult } from '../../domain/read-decision';
 import { selectBlockChecks } from '../../store/selectors';
 import { runInBackground } from '../run-in-background';
@@ -50,7 +51,7 @@ export function createLockService(context: ServiceContext): LockService {
       ...calculateDeadlines(block, startedAtMs),
     };
     const activeLockSession = createLockSession(request, memberId, read.hmac8);
-    await stores.lock.updateState((state) => ({ ...state, activeLockSession, endNotice: null }));
+    await stores.lock.updateState((state) => applyLockStart(state, activeLockSession));
     await startModuleLock(context, activeLockSession);
   }
 

@@ -6,7 +6,7 @@ import {
   estimateLockEnd,
   toLockRequest,
 } from '../../domain/lock-session';
-import { applyLockEnd, applyLockStatus } from '../../domain/lock-state';
+import { applyLockEnd, applyLockStart, applyLockStatus } from '../../domain/lock-state';
 import { getUploadingMemberId } from '../../domain/profile';
 import type { ServiceContext } from '../service-context';
 
@@ -47,7 +47,7 @@ function restoreLockSession({ stores }: ServiceContext, status: LockStatus): Pro
   return stores.lock.updateState((state) => {
     if (!memberId || state.activeLockSession) return state;
     if (state.queue.some(({ id }) => id === status.lockSessionId)) return state;
-    return { ...state, activeLockSession: createLockSession(status.request, memberId, null) };
+    return applyLockStart(state, createLockSession(status.request, memberId, null));
   });
 }
 

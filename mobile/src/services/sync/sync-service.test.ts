@@ -1,25 +1,14 @@
-import type { NetworkFault } from '../../../../dev/fake-api';
-import { REQUEST_TIMEOUT_MS } from '../api/http-client';
+import { FAILING_FAULTS } from '../../../../dev/fake-api';
 import {
   captureWarnings,
   installFakeTimers,
-  launchLockedApp,
   launchMemberApp,
   MINUTE_MS,
 } from '../testing/running-app';
 
 installFakeTimers();
 
-describe.each<NetworkFault>([
-  'timeout',
-  'lostResponse',
-  'captivePortal',
-  'proxyJson',
-  'proxyUnauthorised',
-  'proxyForbidden',
-  'rateLimited',
-  'serverError',
-])('under the fault %s', (fault) => {
+describe.each(FAILING_FAULTS)('under the fault %s', (fault) => {
   async function lockUnderFault() {
     captureWarnings();
     const memberApp = await launchMemberApp();
@@ -64,7 +53,7 @@ it('abandons a request after 10 seconds', async () => {
   network.setFault('timeout');
 
   void app.services.sync.syncNow().then(onFinished);
-  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+  await jest.advanceTimersByTimeAsync(10_000);
 
   expect(onFinished).toHaveBeenCalled();
 });

@@ -12,7 +12,7 @@ import { RequestError } from '../api/request-error';
 import type { HistoryService } from '../history-service';
 import type { ServiceContext } from '../service-context';
 
-export const UPLOAD_BATCH_SIZE = 100;
+const UPLOAD_BATCH_SIZE = 100;
 
 function formatTime(timeMs: number): string {
   return new Date(timeMs).toISOString();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { NetworkFault } from '../../../../dev/fake-api';
+import { FAILING_FAULTS, REORDERING_FAULTS } from '../../../../dev/fake-api';
 import type { LockModel } from './lock-model';
 import { canWriteState, expectAgreement, type LockSystem } from './lock-system';
 import { flushPromises, MINUTE_MS } from './running-app';
@@ -9,19 +9,7 @@ type Step<Argument> = (model: LockModel, system: LockSystem, argument: Argument)
 
 const NO_ARGUMENT = fc.constant(null);
 const MEMBER_NAME = fc.constantFrom('member', 'otherMember');
-const NETWORK_FAULT = fc.constantFrom<NetworkFault[]>(
-  'captivePortal',
-  'proxyJson',
-  'proxyUnauthorised',
-  'proxyForbidden',
-  'rateLimited',
-  'serverError',
-  'timeout',
-  'lostResponse',
-  'repeatedRequest',
-  'delayedRequest',
-  'delayedResponse',
-);
+const NETWORK_FAULT = fc.constantFrom(...FAILING_FAULTS, ...REORDERING_FAULTS);
 
 function defineCommand<Argument>(
   name: string,
@@ -100,7 +88,7 @@ export const LOCK_COMMAND = fc.oneof(
   defineCommand('dismissEndNotice', 2, NO_ARGUMENT, (_, { app }) =>
     app.services.lock.dismissEndNotice(),
   ),
-  defineCommand('signOut', 1, NO_ARGUMENT, (_, { app }) => {
+  defineCommand('signOut', 2, NO_ARGUMENT, (_, { app }) => {
     if (app.stage !== 'welcome') startAction(app.services.auth.signOut());
   }),
   defineCommand('signIn', 6, MEMBER_NAME, (_, system, memberName) => {
