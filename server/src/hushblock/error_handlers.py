@@ -4,7 +4,6 @@ import logging
 from http import HTTPStatus
 from typing import Any
 
-from asyncpg import PostgresError
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from sqlalchemy.exc import DBAPIError
@@ -17,8 +16,14 @@ from hushblock.validation_messages import format_validation_message
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELDS = 50
-# Connection exception, transaction rollback, insufficient resources and operator intervention.
-TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+UNAVAILABLE_SQLSTATE_CLASSES = (
+    "08",  # Connection exception
+    "28",  # Invalid authorization
+    "3D",  # Missing database
+    "40",  # Deadlock or serialization failure
+    "53",  # Insufficient resources
+    "57",  # Shutdown or cancellation
+)
 
 # With "model" instead of a reference, FastAPI would give errors the media type of a CSV or
 # event-stream route.
@@ -33,7 +38,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
-    for error_type in (DBAPIError, PostgresError, PoolTimeoutError, OSError):
+    for error_type in (DBAPIError, PoolTimeoutError, OSError):
         app.exception_handler(error_type)(handle_database_error)
     app.exception_handler(Exception)(handle_unexpected_error)
 
@@ -60,7 +65,7 @@ async def handle_http_exception(_request: Request, error: HTTPException) -> Resp
 
 
 async def handle_database_error(_request: Request, error: Exception) -> Response:
-    if not is_transient_error(error):
+    if not is_database_unavailable(error):
         raise error
     logger.error("The database is unavailable", exc_info=error)
     return ApiError(
@@ -76,9 +81,9 @@ async def handle_unexpected_error(_request: Request, _error: Exception) -> Respo
     ).to_response()
 
 
-def is_transient_error(error: Exception) -> bool:
-    # Only statements raise DBAPIError. The other types come from acquiring a connection.
+def is_database_unavailable(error: Exception) -> bool:
+    # The other types come from the pool or from the socket.
     if not isinstance(error, DBAPIError) or error.connection_invalidated:
         return True
     sqlstate = getattr(error.orig, "sqlstate", None) or ""
-    return sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
+    return sqlstate.startswith(UNAVAILABLE_SQLSTATE_CLASSES)

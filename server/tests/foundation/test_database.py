@@ -1,6 +1,10 @@
 import asyncio
 
-from tests.support.database import add_temporary_constraint, terminate_connections
+from tests.support.database import (
+    add_temporary_constraint,
+    build_database_url,
+    terminate_connections,
+)
 from tests.support.network import LOOPBACK_HOST, find_free_port
 from tests.support.responses import get_error
 
@@ -28,6 +32,14 @@ async def test_first_request_after_dropped_connections_succeeds(anonymous_client
 
 async def test_health_fails_while_the_database_is_unreachable(start_server, create_client):
     server = await start_server(DATABASE_URL=f"postgresql://{LOOPBACK_HOST}:{find_free_port()}/db")
+
+    response = await create_client(server=server).get("/health")
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+async def test_health_fails_while_the_database_does_not_exist(start_server, create_client):
+    server = await start_server(DATABASE_URL=build_database_url("hushblock_test_missing"))
 
     response = await create_client(server=server).get("/health")
 

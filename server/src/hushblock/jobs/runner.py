@@ -48,7 +48,7 @@ def schedule_jobs(jobs: Sequence[Job], context: AppContext) -> Iterator[None]:
     for job in jobs:
         scheduler.add_job(
             run_job,
-            IntervalTrigger(seconds=job.interval.total_seconds(), start_date=EPOCH),
+            IntervalTrigger(seconds=job.interval.total_seconds()),
             args=(job, context),
             name=job.name,
             next_run_time=context.clock(),
