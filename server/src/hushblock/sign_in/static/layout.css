@@ -43,7 +43,7 @@ main {
   place-items: center;
   width: 56px;
   height: 56px;
-  margin-bottom: 16px;
+  margin-block: 24px 16px;
   border-radius: 18px;
   background: var(--surface-tint);
   color: var(--primary);
@@ -170,7 +170,7 @@ footer {
   }
 }
 
-/* Keeps the field and its button in view on a small phone, or above the keyboard. */
+/* Keeps the field and its button in view on a small phone. */
 @media (max-height: 44rem) {
   .icon-chip {
     display: none;
