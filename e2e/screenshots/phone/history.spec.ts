@@ -11,7 +11,7 @@ const PAST_LOCKS = [
   ['Exam hall', -1, '09:00', 150, 'schedule'],
   [LONGEST_LABEL, -2, '13:10', 95, 'tap'],
   ['Sports hall', -2, '09:00', 165, 'schedule'],
-  ['Art studio', -3, '09:00', 225, 'schedule'],
+  ['Art studio', -3, '09:00', 250, 'schedule'],
   ['Study hall', -8, '18:30', 720, 'timeout'],
 ] as const;
 

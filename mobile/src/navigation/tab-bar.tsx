@@ -1,5 +1,8 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/ui/icon';
@@ -17,7 +20,9 @@ const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: 'Settings', icon: 'settings' },
 ];
 
+/** Lies over the screens, and is transparent on Home so that the lock's backdrop shows through. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   const baseTheme = useTheme();
   const selectedName = state.routeNames[state.index];
   const isOnHome = selectedName === 'Home';
@@ -30,7 +35,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <ThemeContext value={theme}>
-      <View role="tablist" style={[styles.bar, barStyle]}>
+      <View
+        role="tablist"
+        onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+        style={[styles.bar, barStyle]}
+      >
         {TABS.map(({ name, icon }) => {
           const isSelected = name === selectedName;
           const color = isSelected ? 'primary' : 'textMuted';
@@ -55,6 +64,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: spacing.lg, borderTopWidth: 1 },
+  bar: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
 });

@@ -37,5 +37,5 @@ export function IconRow({ icon, title, description, tone, trailing }: IconRowPro
 
 const styles = StyleSheet.create({
   content: { flex: 1, flexWrap: 'wrap' },
-  text: { flexGrow: 1, flexBasis: 144 },
+  text: { flexGrow: 1, flexBasis: '62%' },
 });

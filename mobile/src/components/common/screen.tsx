@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,18 +11,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../config/theme';
 
-interface ScreenProps {
-  /** The tab bar applies the bottom inset itself. */
-  hasTabBar?: boolean;
-  children: ReactNode;
-}
-
-/** Keeps content clear of the system bars and the keyboard, which an edge-to-edge window does not. */
-export function Screen({ hasTabBar = false, children }: ScreenProps): ReactElement {
+/** Keeps content clear of the system bars, the tab bar and the keyboard in an edge-to-edge window. */
+export function Screen({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  const tabBarHeight = use(BottomTabBarHeightContext);
   const insetStyle = {
     paddingTop: insets.top,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingBottom: tabBarHeight ?? insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ScrollViewProps } from 'react-native';
 
 import { spacing, toneColors, type Tone } from '../../config/theme';
 import { Halo } from '../illustrations/halo';
@@ -7,6 +7,9 @@ import { Icon, type IconName } from '../ui/icon';
 import { Column } from '../ui/stack';
 import { Message } from './message';
 import { ScreenBody } from './screen';
+
+const MAX_HALO_SIZE = 210;
+const HALO_HEIGHT_RATIO = 0.22;
 
 export interface StatusViewProps {
   icon: IconName;
@@ -29,11 +32,16 @@ export function StatusView({
   refreshControl,
   children,
 }: StatusViewProps): ReactElement {
+  const { height } = useWindowDimensions();
   const color = toneColors[tone].foreground;
   return (
     <ScreenBody refreshControl={refreshControl}>
       <Column gap="xl" style={styles.content}>
-        <Halo size={200} isPulsing={isPulsing} color={tone === 'primary' ? 'halo' : color}>
+        <Halo
+          size={Math.min(MAX_HALO_SIZE, height * HALO_HEIGHT_RATIO)}
+          isPulsing={isPulsing}
+          color={tone === 'primary' ? 'halo' : color}
+        >
           <Icon name={icon} color={color} size={56} variant="Bulk" />
         </Halo>
         <Column aria-live="polite" style={styles.message}>
@@ -50,5 +58,5 @@ export function StatusView({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   message: { alignSelf: 'stretch' },
-  actions: { alignSelf: 'stretch', paddingHorizontal: spacing.xxl },
+  actions: { alignSelf: 'stretch', paddingHorizontal: spacing.lg },
 });

@@ -8,15 +8,28 @@ import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { ScreenSection } from './screen';
 
-export function TopBar({ title, trailing }: { title: string; trailing?: ReactNode }): ReactElement {
+interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+export function TopBar({ title, subtitle, trailing }: TopBarProps): ReactElement {
   const navigation = useNavigation();
   return (
     <ScreenSection>
       <Row>
         <IconButton icon="back" label="Back" onPress={navigation.goBack} />
-        <Text role="heading" variant="heading" align="center" style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text role="heading" variant="heading" align="center">
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textMuted" align="center" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
         <View style={styles.trailing}>{trailing}</View>
       </Row>
     </ScreenSection>

@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'primary', icon }: BadgeProps): ReactEleme
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} color={foreground} size={14} variant="Bold" />}
-      <Text variant="small" weight="bold" color={foreground}>
+      <Text variant="small" weight="bold" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -34,4 +34,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  label: { flexShrink: 1 },
 });

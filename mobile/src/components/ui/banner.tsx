@@ -26,7 +26,7 @@ export function Banner({
   const { foreground, background } = toneColors[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} color={foreground} variant="Bold" />
+      <Icon name={icon} color={foreground} />
       <View style={styles.content}>
         <View accessible role="alert" aria-live="polite" style={styles.message}>
           <Text variant="caption" weight="bold" color={foreground}>
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  message: { flexGrow: 1, flexBasis: 170, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexBasis: '60%', paddingVertical: spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
 });

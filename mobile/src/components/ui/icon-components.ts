@@ -27,7 +27,7 @@ import LogoutCurve from 'iconsax-react-native/dist/esm/LogoutCurve';
 import Lovely from 'iconsax-react-native/dist/esm/Lovely';
 import Mobile from 'iconsax-react-native/dist/esm/Mobile';
 import Notification from 'iconsax-react-native/dist/esm/Notification';
-import People from 'iconsax-react-native/dist/esm/People';
+import Profile2User from 'iconsax-react-native/dist/esm/Profile2User';
 import Scan from 'iconsax-react-native/dist/esm/Scan';
 import SearchNormal1 from 'iconsax-react-native/dist/esm/SearchNormal1';
 import Setting2 from 'iconsax-react-native/dist/esm/Setting2';
@@ -66,7 +66,7 @@ export const iconComponents = {
   nfc: Wifi,
   notification: Notification,
   offline: CloudCross,
-  people: People,
+  people: Profile2User,
   person: User,
   phone: Mobile,
   scan: Scan,

@@ -79,7 +79,7 @@ function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  content: { gap: spacing.xl, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handle: {
     width: 40,

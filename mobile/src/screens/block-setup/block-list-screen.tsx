@@ -1,22 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { LoadingView } from '../../components/common/loading-view';
 import { Screen } from '../../components/common/screen';
 import { TopBar } from '../../components/common/top-bar';
 import { useServices } from '../../hooks/use-app-dependencies';
 import { useAsyncAction } from '../../hooks/use-async-action';
+import type { WritableBlock } from '../../services/tag-writing-service';
 import { BlockList } from './block-list';
 import { NfcGuard } from './nfc-guard';
 
 export function BlockListScreen(): ReactElement {
-  const {
-    result: blocks,
-    failureReason,
-    runAction: loadBlocks,
-  } = useAsyncAction(useServices().tagWriting.listBlocks);
+  const { listBlocks } = useServices().tagWriting;
+  const [blocks, setBlocks] = useState<WritableBlock[] | null>(null);
+  const { failureReason, runAction: loadBlocks } = useAsyncAction(
+    useCallback(async () => setBlocks(await listBlocks()), [listBlocks]),
+  );
 
-  // Loading on focus shows the sticker that was just written.
+  // Reloading on focus marks the block that was just written; the list keeps its scroll position.
   useFocusEffect(
     useCallback(() => {
       void loadBlocks();

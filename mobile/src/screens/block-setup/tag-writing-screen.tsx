@@ -22,7 +22,7 @@ export function TagWritingScreen({
   const { block } = route.params;
   return (
     <Screen>
-      <TopBar title={block.label} />
+      <TopBar title="Write a sticker" subtitle={block.label} />
       <NfcGuard>
         <TagWriter block={block} onClose={navigation.goBack} />
       </NfcGuard>

@@ -34,8 +34,7 @@ export function JoinSheet({
       onClose={onClose}
     >
       <FactRow icon="eye" tone="success">
-        They see your name and email, and when, on which block and for how long your phone is
-        locked.
+        They see who you are, and when, on which block and for how long you lock.
       </FactRow>
       <FactRow icon="eyeOff">
         They never see your apps, messages or anything you do on your phone.

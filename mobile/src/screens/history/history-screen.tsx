@@ -6,20 +6,22 @@ import { FailureBanner } from '../../components/common/failure-banner';
 import { LoadingView } from '../../components/common/loading-view';
 import { Screen, ScreenSection } from '../../components/common/screen';
 import { StatusView } from '../../components/common/status-view';
+import { TabHeader } from '../../components/common/tab-header';
 import { Banner } from '../../components/ui/banner';
 import { Button } from '../../components/ui/button';
-import { Text } from '../../components/ui/text';
 import { useServices } from '../../hooks/use-app-dependencies';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useHistoryWeek } from '../../hooks/use-history-week';
 import { useTheme } from '../../hooks/use-theme';
 import { HistoryList } from './history-list';
+import { WeekPager } from './week-pager';
 
 export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const week = useHistoryWeek();
   const refresh = useAsyncAction(useServices().history.refreshHistory);
+  const isIncomplete = week.status === 'ready' && !week.isRestored;
   const refreshControl = (
     <RefreshControl
       refreshing={refresh.isPending}
@@ -59,25 +61,25 @@ export function HistoryScreen(): ReactElement {
   }
 
   return (
-    <Screen hasTabBar>
-      <ScreenSection>
-        <Text role="heading" variant="title">
-          History
-        </Text>
-        <FailureBanner reason={refresh.failureReason} />
-        {week.status === 'ready' && !week.isRestored && (
-          <Banner
-            icon="download"
-            tone="neutral"
-            title="Earlier locks not downloaded yet"
-            action={{
-              label: 'Try again',
-              onPress: refresh.runAction,
-              isLoading: refresh.isPending,
-            }}
-          />
-        )}
-      </ScreenSection>
+    <Screen>
+      <TabHeader title="History" trailing={!week.isHistoryEmpty && <WeekPager week={week} />} />
+      {(refresh.failureReason || isIncomplete) && (
+        <ScreenSection>
+          <FailureBanner reason={refresh.failureReason} />
+          {isIncomplete && (
+            <Banner
+              icon="download"
+              tone="neutral"
+              title="Earlier locks not downloaded yet"
+              action={{
+                label: 'Try again',
+                onPress: refresh.runAction,
+                isLoading: refresh.isPending,
+              }}
+            />
+          )}
+        </ScreenSection>
+      )}
       {renderContent()}
     </Screen>
   );

@@ -2,8 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/ui/icon-button';
-import { Column, Row } from '../../components/ui/stack';
+import { Column } from '../../components/ui/stack';
 import { Text } from '../../components/ui/text';
 import { spacing } from '../../config/theme';
 import type { HistoryWeek } from '../../hooks/use-history-week';
@@ -25,28 +24,13 @@ export function WeekChart({ week }: { week: HistoryWeek }): ReactElement {
 
   return (
     <Column gap="lg" style={styles.chart}>
-      <Row gap="xs" style={styles.header}>
-        <View accessible aria-live="polite" style={styles.total}>
-          <Text variant="caption" color="textMuted">
-            {period} · {formatCount(lockCount, 'lock')}
-          </Text>
-          <Text variant="figure">{formatDuration(week.totalMs)}</Text>
-        </View>
-        <Row gap="xs">
-          <IconButton
-            icon="back"
-            label="Previous week"
-            isDisabled={!week.hasPreviousWeek}
-            onPress={() => week.showWeek(weekOffset - 1)}
-          />
-          <IconButton
-            icon="forward"
-            label="Next week"
-            isDisabled={weekOffset === 0}
-            onPress={() => week.showWeek(weekOffset + 1)}
-          />
-        </Row>
-      </Row>
+      <View accessible aria-live="polite">
+        <Text variant="caption" color="textMuted">
+          {period} · {formatCount(lockCount, 'lock')}
+        </Text>
+        <Text variant="figure">{formatDuration(week.totalMs)}</Text>
+      </View>
+
       <View style={styles.bars}>
         {days.map((day, weekdayIndex) => (
           <DayBar
@@ -65,7 +49,5 @@ export function WeekChart({ week }: { week: HistoryWeek }): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { paddingBottom: spacing.md },
-  header: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  total: { flexShrink: 1 },
   bars: { flexDirection: 'row', marginHorizontal: -spacing.sm },
 });

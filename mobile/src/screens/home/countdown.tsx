@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/ui/text';
-import type { ColorName } from '../../config/theme';
 import { useRemainingSeconds } from '../../hooks/use-remaining-seconds';
 import { formatCountdown } from '../../utils/format-countdown';
 import { CountdownRing, TICK_COUNT } from './countdown-ring';
+import { FixedWidthDigits } from './fixed-width-digits';
 
 /** Font sizes as fractions of the ring's diameter. */
-const FIGURE_SIZE_RATIOS = { minutes: 0.25, hours: 0.185 };
+const FIGURE_SIZE_RATIOS = { minutes: 0.27, hours: 0.2 };
 const SECONDS_SIZE_RATIO = 0.088;
 
 /** The only component that renders each second. Its text scales with the ring that contains it. */
@@ -37,32 +37,6 @@ export function Countdown({ size, totalMs }: { size: number; totalMs: number }):
       </Text>
     </View>
   );
-}
-
-interface FixedWidthDigitsProps {
-  text: string;
-  fontSize: number;
-  color: ColorName;
-}
-
-/** Quicksand's digits differ in width, so each one is centred in a cell of its own. */
-function FixedWidthDigits({ text, fontSize, color }: FixedWidthDigitsProps): ReactElement[] {
-  return Array.from(text, (character, index) => (
-    <Text
-      key={index}
-      weight="semibold"
-      color={color}
-      align="center"
-      allowFontScaling={false}
-      style={{
-        fontSize,
-        lineHeight: fontSize * 1.15,
-        width: fontSize * (character === ':' ? 0.26 : 0.62),
-      }}
-    >
-      {character}
-    </Text>
-  ));
 }
 
 const styles = StyleSheet.create({

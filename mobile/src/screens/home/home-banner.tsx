@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Banner, type BannerProps } from '../../components/ui/banner';
-import { failureMessages } from '../../config/failure-messages';
 import { useServices } from '../../hooks/use-app-dependencies';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useQueuedLockSessions } from '../../hooks/use-history-entries';
@@ -11,19 +10,10 @@ import { formatCount } from '../../utils/format-text';
 
 export function HomeBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const services = useServices();
   const notice = useHomeNotice();
   const queuedCount = useQueuedLockSessions().length;
-  const signIn = useAsyncAction(services.auth.signIn);
-  const sync = useAsyncAction(services.sync.syncNow);
+  const sync = useAsyncAction(useServices().sync.syncNow);
   if (!notice) return null;
-
-  function getSignInDetail(): string {
-    if (signIn.failureReason) return failureMessages[signIn.failureReason];
-    return signIn.result === 'wrongAccount'
-      ? 'Use the account that started this lock'
-      : 'Your lock carries on';
-  }
 
   const queueMessage = `${formatCount(queuedCount, 'lock')} waiting to upload`;
   const permissionsAction = { label: 'Turn on', onPress: () => navigation.navigate('Permissions') };
@@ -41,11 +31,11 @@ export function HomeBanner(): ReactElement | null {
       detail: "Locks won't cover apps",
       action: permissionsAction,
     },
+    // It has no action because the lock would cover the browser that shows the sign-in page.
     signInExpired: {
       icon: 'clock',
       title: 'Your sign-in has expired',
-      detail: getSignInDetail(),
-      action: { label: 'Sign in', onPress: signIn.runAction, isLoading: signIn.isPending },
+      detail: 'Sign in again once this lock ends',
     },
     blocksNotDownloaded: {
       icon: 'download',

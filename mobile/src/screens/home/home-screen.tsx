@@ -12,6 +12,7 @@ import { useTheme } from '../../hooks/use-theme';
 import { ThemeContext } from '../../providers/theme-context';
 import { HomeBanner } from './home-banner';
 import { HomeHeader } from './home-header';
+import { LockBackdrop } from './lock-backdrop';
 import { LockEndedSheet } from './lock-ended-sheet';
 import { LockedView } from './locked-view';
 import { showReadResult } from './show-read-result';
@@ -28,19 +29,22 @@ export function HomeScreen(): ReactElement {
   useBlockReader(showReadResult);
 
   return (
-    <Screen hasTabBar>
-      {isFocused && lockSession && <StatusBar style="light" animated />}
-      <ThemeContext value={lockSession ? lockedTheme : theme}>
-        <Animated.View key={lockSession?.id} entering={CONTENT_ENTRANCE} style={styles.content}>
-          <ScreenBody>
-            <HomeHeader />
-            <HomeBanner />
-            {lockSession ? <LockedView lockSession={lockSession} /> : <UnlockedView />}
-          </ScreenBody>
-        </Animated.View>
-      </ThemeContext>
-      {isFocused && endNotice && <LockEndedSheet notice={endNotice} />}
-    </Screen>
+    <>
+      <LockBackdrop />
+      <Screen>
+        {isFocused && lockSession && <StatusBar style="light" animated />}
+        <ThemeContext value={lockSession ? lockedTheme : theme}>
+          <Animated.View key={lockSession?.id} entering={CONTENT_ENTRANCE} style={styles.content}>
+            <ScreenBody>
+              <HomeHeader />
+              <HomeBanner />
+              {lockSession ? <LockedView lockSession={lockSession} /> : <UnlockedView />}
+            </ScreenBody>
+          </Animated.View>
+        </ThemeContext>
+        {isFocused && endNotice && <LockEndedSheet notice={endNotice} />}
+      </Screen>
+    </>
   );
 }
 

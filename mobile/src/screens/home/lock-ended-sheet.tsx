@@ -21,9 +21,9 @@ export function LockEndedSheet({ notice }: { notice: EndNotice }): ReactElement 
   const endTime = formatTime(endedAtMs);
   const explanations: Record<EndReason, string> = {
     tap: `You tapped out of ${blockLabel} at ${endTime}.`,
-    schedule: `The ${blockLabel} schedule ended at ${endTime}. No need to tap.`,
-    timeout: `Your ${blockLabel} lock reached the 12-hour limit at ${endTime}. No need to tap.`,
-    remote: `Your group released your ${blockLabel} lock at ${endTime}. No need to tap.`,
+    schedule: `The ${blockLabel} schedule ended at ${endTime}.\nNo need to tap.`,
+    timeout: `Your ${blockLabel} lock reached the 12-hour limit at ${endTime}.\nNo need to tap.`,
+    remote: `Your group released your ${blockLabel} lock at ${endTime}.\nNo need to tap.`,
   };
 
   return (

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createMemberTestApp } from '../../../../dev/test-app/create-test-app';
 import {
   getAlert,
-  getButton,
   getHeading,
   installFakeTimers,
   renderApp,
@@ -67,13 +66,13 @@ test('warns when protection is turned off', async () => {
   expect(getAlert('Lock protection off')).toBeOnTheScreen();
 });
 
-test('stays locked and offers to sign in when the sign-in expires', async () => {
+test('stays locked and says so when the sign-in expires', async () => {
   const app = await renderLockedApp();
   app.api.expireSignIns();
 
   await reopenApp(app);
 
-  expect(getButton('Sign in')).toBeOnTheScreen();
+  expect(getAlert('Your sign-in has expired')).toBeOnTheScreen();
   expect(screen.getByText('Locked')).toBeOnTheScreen();
 });
 

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/ui/button';
 import { Column } from '../../components/ui/stack';
+import { spacing } from '../../config/theme';
 import { useServices } from '../../hooks/use-app-dependencies';
 import { useDeviceState, useReadMethod } from '../../hooks/use-device';
 import { useIsLocked } from '../../hooks/use-lock';
@@ -19,7 +21,7 @@ export function ReaderActions(): ReactElement {
   if (readMethod === 'nfc')
     return <Button label="Use the QR instead" icon="scan" variant="text" onPress={openScanner} />;
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={styles.actions}>
       <Button
         label="Scan QR"
         icon="scan"
@@ -33,3 +35,7 @@ export function ReaderActions(): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { paddingTop: spacing.sm },
+});

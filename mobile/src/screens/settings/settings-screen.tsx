@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Screen, ScreenBody } from '../../components/common/screen';
 import { SectionTitle } from '../../components/common/section-title';
+import { TabHeader } from '../../components/common/tab-header';
 import { Text } from '../../components/ui/text';
 import { useMembership } from '../../hooks/use-account';
 import { useAppDependencies } from '../../hooks/use-app-dependencies';
@@ -18,11 +19,9 @@ export function SettingsScreen(): ReactElement {
   const { appVersion } = useAppDependencies().config;
   const membership = useMembership();
   return (
-    <Screen hasTabBar>
+    <Screen>
+      <TabHeader title="Settings" />
       <ScreenBody>
-        <Text role="heading" variant="title">
-          Settings
-        </Text>
         <AccountCard />
         {membership && <GroupSection membership={membership} />}
         <PhoneSection />

@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { durationsMs, lockedGradient, lockedTheme } from '../config/theme';
-import { useIsLocked } from '../hooks/use-lock';
+import { durationsMs, lockedGradient, lockedTheme } from '../../config/theme';
+import { useIsLocked } from '../../hooks/use-lock';
 
 /** The centre of Home's block illustration, as a fraction of the window height. */
 const ORIGIN_Y_RATIO = 0.37;
