@@ -81,13 +81,20 @@ async def try_delete_account(
 
 async def is_required_administrator(db_session: AsyncSession, member: Member) -> bool:
     """Whether deleting `member` would leave members with no administrator."""
-    if member.role != MemberRole.ADMIN:
+    if member.role != MemberRole.ADMIN or await has_other_administrator(db_session, member):
         return False
+    return await has_rows(db_session, select_remaining_members(member))
+
+
+async def has_other_administrator(db_session: AsyncSession, member: Member) -> bool:
+    administrators = select_remaining_members(member).where(Member.role == MemberRole.ADMIN)
+    return await has_rows(db_session, administrators)
+
+
+def select_remaining_members(member: Member) -> SelectOfScalar[Member]:
+    """Select the other members who have not requested their own deletion."""
     is_being_deleted = select(DeletionRequest).filter_by(account_id=Member.account_id).exists()
-    remaining_members = select_other_members(member).where(~is_being_deleted)
-    if await has_rows(db_session, remaining_members.where(Member.role == MemberRole.ADMIN)):
-        return False
-    return await has_rows(db_session, remaining_members)
+    return select_other_members(member).where(~is_being_deleted)
 
 
 def select_other_members(member: Member) -> SelectOfScalar[Member]:
