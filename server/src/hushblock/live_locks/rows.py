@@ -1,133 +1,146 @@
-"""Builds the query that joins people to their locks and derives each row's status."""
+"""The subqueries that join people to their locks and derive each row's status.
 
-from datetime import datetime
-from uuid import UUID
+Locks are looked up person by person, through a lateral join and scalar subqueries. The planner's
+statistics lag when a whole school locks within minutes, and ordinary joins then become quadratic.
+"""
 
-from sqlalchemy import ColumnElement, Subquery, case, exists, false, func, select, union_all
-from sqlalchemy.orm import aliased
+from sqlalchemy import (
+    DateTime,
+    FromClause,
+    Subquery,
+    bindparam,
+    case,
+    exists,
+    false,
+    func,
+    select,
+    true,
+    union_all,
+)
 from sqlmodel import col
 
-from hushblock.auth.caller import Caller
 from hushblock.blocks.models import Block
 from hushblock.devices.models import Device
 from hushblock.live_locks.schemas import LiveLockStatus
-from hushblock.live_locks.visibility import is_member_visible
+from hushblock.live_locks.visibility import IS_MEMBER_VISIBLE
 from hushblock.lock_sessions.models import (
     DEADLINE,
     IS_ACTIVE,
-    MAX_LOCK_DURATION,
     NO_CONTACT_TIMEOUT,
     EndReason,
     LockSession,
 )
 from hushblock.members.models import Member
 from hushblock.releases.models import ReleaseCommand
-from hushblock.rosters.models import RosterEntry
-from hushblock.rosters.unsupported_phones import has_no_supported_phone
-from hushblock.scoping import is_in_organisation
+from hushblock.rosters.models import RosterEntry, UnsupportedPhone
 
+NOW = bindparam("now", type_=DateTime(timezone=True))
 IS_NOT_REMOVED = col(Member.removed_at).is_(None)
 
-
-def select_visible_members(caller: Caller) -> Subquery:
-    return (
-        select(
-            col(Member.id),
-            col(Member.id).label("member_id"),
-            col(Member.email),
-            col(Member.display_name),
-        )
-        .where(is_in_organisation(caller, Member), IS_NOT_REMOVED, is_member_visible(caller))
-        .subquery("person")
+VISIBLE_MEMBERS = (
+    select(
+        col(Member.id),
+        col(Member.id).label("member_id"),
+        col(Member.organisation_id),
+        col(Member.email),
+        col(Member.display_name),
     )
+    .where(IS_MEMBER_VISIBLE, IS_NOT_REMOVED)
+    .subquery("person")
+)
 
-
-def select_roster_people(caller: Caller, roster_id: UUID) -> Subquery:
-    """Has the columns of `select_visible_members`. `member_id` is null until a person joins."""
-    display_name = func.coalesce(Member.display_name, RosterEntry.display_name, RosterEntry.email)
-    is_same_person = is_in_organisation(caller, Member) & (col(Member.email) == RosterEntry.email)
-    return (
-        select(
-            col(RosterEntry.id),
-            col(Member.id).label("member_id"),
-            col(RosterEntry.email),
-            display_name.label("display_name"),
-        )
-        .outerjoin_from(RosterEntry, Member, is_same_person)
-        .where(col(RosterEntry.roster_id) == roster_id, IS_NOT_REMOVED)
-        .subquery("person")
+# member_id is null until the person joins.
+ROSTER_PEOPLE = (
+    select(
+        col(RosterEntry.id),
+        col(Member.id).label("member_id"),
+        col(RosterEntry.organisation_id),
+        col(RosterEntry.email),
+        func.coalesce(Member.display_name, RosterEntry.display_name, RosterEntry.email).label(
+            "display_name"
+        ),
     )
-
-
-def select_current_locks(caller: Caller, now: datetime) -> Subquery:
-    """Select the active locks, and those that a tap ended before a schedule that still runs."""
-    release_sent = exists().where(col(ReleaseCommand.lock_session_id) == LockSession.id)
-    locks = (
-        select(
-            LockSession,
-            col(Block.label).label("block_label"),
-            col(Device.last_seen_at),
-            DEADLINE.label("ends_at"),
-            IS_ACTIVE.label("is_active"),
-            (IS_ACTIVE & (col(Device.last_seen_at) <= now - NO_CONTACT_TIMEOUT)).label(
-                "no_contact"
-            ),
-            (IS_ACTIVE & release_sent).label("release_sent"),
-        )
-        .join(Block)
-        .join(Device)
-        .where(is_in_organisation(caller, LockSession))
+    .outerjoin_from(
+        RosterEntry,
+        Member,
+        (col(Member.organisation_id) == RosterEntry.organisation_id)
+        & (col(Member.email) == RosterEntry.email),
     )
-    return union_all(locks.where(IS_ACTIVE), locks.where(is_unlocked_early(now))).subquery("lock")
+    .where(col(RosterEntry.roster_id) == bindparam("roster_id"), IS_NOT_REMOVED)
+    .subquery("person")
+)
 
 
-def is_unlocked_early(now: datetime) -> ColumnElement[bool]:
-    later_session = aliased(LockSession)
-    has_locked_again = exists().where(
-        col(later_session.member_id) == LockSession.member_id,
-        col(later_session.started_at) > LockSession.started_at,
+def select_current_locks(person: Subquery) -> FromClause:
+    """Select the active locks, and the latest one if a tap ended it during a running schedule."""
+    lock_sessions = (
+        select(LockSession, DEADLINE.label("ends_at"))
+        .where(col(LockSession.member_id) == person.c.member_id)
+        .correlate(person)
     )
-    return (
-        (col(LockSession.started_at) > now - MAX_LOCK_DURATION)
-        & (col(LockSession.end_reason) == EndReason.TAP)
-        & (col(LockSession.scheduled_end_at) > now)
-        & ~has_locked_again
+    active = lock_sessions.where(
+        col(LockSession.organisation_id) == person.c.organisation_id, IS_ACTIVE
     )
+    latest = lock_sessions.order_by(col(LockSession.started_at).desc()).limit(1).lateral("latest")
+    early_unlock = select(latest).where(
+        latest.c.end_reason == EndReason.TAP, latest.c.scheduled_end_at > NOW
+    )
+    return union_all(active, early_unlock).lateral("lock")
 
 
-def select_status_rows(caller: Caller, person: Subquery, now: datetime) -> Subquery:
-    """Select the fields of `LiveLockRow`, and `block_id`."""
-    lock = select_current_locks(caller, now)
-    no_supported_phone = has_no_supported_phone(caller, person.c.email)
-    member_last_seen_at = (
+def select_details(person: Subquery) -> Subquery:
+    lock = select_current_locks(person)
+    is_locked = lock.c.id.is_not(None) & lock.c.ended_at.is_(None)
+    # Without a lock, this is the latest contact of any of the member's devices.
+    last_seen_at = (
         select(func.max(Device.last_seen_at))
-        .where(col(Device.member_id) == person.c.member_id)
+        .where(
+            col(Device.member_id) == person.c.member_id,
+            col(Device.id) == func.coalesce(lock.c.device_id, Device.id),
+        )
         .scalar_subquery()
     )
-    status = case(
-        (lock.c.ended_at.is_not(None), LiveLockStatus.UNLOCKED_EARLY),
-        (lock.c.release_sent, LiveLockStatus.RELEASE_SENT),
-        (lock.c.interrupted, LiveLockStatus.INTERRUPTED),
-        (lock.c.clock_changed, LiveLockStatus.CLOCK_CHANGED),
-        (lock.c.no_contact, LiveLockStatus.NO_CONTACT),
-        (lock.c.is_active, LiveLockStatus.LOCKED),
-        (no_supported_phone, LiveLockStatus.NO_SUPPORTED_PHONE),
-        (person.c.member_id.is_(None), LiveLockStatus.NOT_JOINED),
-        else_=LiveLockStatus.NOT_LOCKED,
+    has_release = exists().where(col(ReleaseCommand.lock_session_id) == lock.c.id)
+    no_supported_phone = exists().where(
+        col(UnsupportedPhone.organisation_id) == person.c.organisation_id,
+        col(UnsupportedPhone.email) == person.c.email,
     )
-    flags = lock.c["interrupted", "clock_changed", "no_contact", "release_sent"]
     return (
         select(
             func.coalesce(lock.c.id, person.c.id).label("id"),
             *person.c["member_id", "email", "display_name"],
-            status.label("status"),
             no_supported_phone.label("no_supported_phone"),
-            func.coalesce(lock.c.last_seen_at, member_last_seen_at).label("last_seen_at"),
+            last_seen_at.label("last_seen_at"),
             lock.c.id.label("lock_session_id"),
-            *lock.c["block_id", "block_label", "started_at", "ends_at", "ended_at", "end_method"],
-            func.coalesce(lock.c.is_active, false()).label("is_locked"),
-            *(func.coalesce(flag, false()).label(flag.name) for flag in flags),
+            *lock.c["block_id", "started_at", "ends_at", "ended_at", "end_method"],
+            select(col(Block.label)).where(col(Block.id) == lock.c.block_id).label("block_label"),
+            is_locked.label("is_locked"),
+            func.coalesce(lock.c.interrupted, false()).label("interrupted"),
+            func.coalesce(lock.c.clock_changed, false()).label("clock_changed"),
+            (is_locked & (last_seen_at <= NOW - NO_CONTACT_TIMEOUT)).label("no_contact"),
+            (is_locked & has_release).label("release_sent"),
         )
-        .outerjoin_from(person, lock, lock.c.member_id == person.c.member_id)
-        .subquery("status_row")
+        .outerjoin_from(person, lock, true())
+        .subquery("details")
     )
+
+
+def select_status_rows(person: Subquery) -> Subquery:
+    """Select the fields of `LiveLockRow`, and `block_id`."""
+    details = select_details(person)
+    status = case(
+        (details.c.ended_at.is_not(None), LiveLockStatus.UNLOCKED_EARLY),
+        (details.c.release_sent, LiveLockStatus.RELEASE_SENT),
+        (details.c.interrupted, LiveLockStatus.INTERRUPTED),
+        (details.c.clock_changed, LiveLockStatus.CLOCK_CHANGED),
+        (details.c.no_contact, LiveLockStatus.NO_CONTACT),
+        (details.c.is_locked, LiveLockStatus.LOCKED),
+        (details.c.no_supported_phone, LiveLockStatus.NO_SUPPORTED_PHONE),
+        (details.c.member_id.is_(None), LiveLockStatus.NOT_JOINED),
+        else_=LiveLockStatus.NOT_LOCKED,
+    )
+    return select(details, status.label("status")).subquery("status_row")
+
+
+MEMBER_ROWS = select_status_rows(VISIBLE_MEMBERS)
+ROSTER_ROWS = select_status_rows(ROSTER_PEOPLE)

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, case, func, or_, update
+from sqlalchemy import bindparam, case, func, or_, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -20,6 +20,18 @@ from hushblock.lock_sessions.models import (
 )
 from hushblock.lock_sessions.ownership import IS_OWNED_BY_CALLER, build_ownership_parameters
 
+END_RELEASED_SESSIONS = (
+    update(LockSession)
+    .where(IS_ACTIVE)
+    .values(
+        # started_at is the phone's time, so released_at can fall outside the session.
+        ended_at=func.greatest(
+            LockSession.started_at, func.least(bindparam("released_at"), DEADLINE)
+        ),
+        end_reason=EndReason.REMOTE,
+        is_end_estimated=True,
+    )
+)
 # Matches no row for an active session before its deadline, so an ordinary poll writes nothing.
 KEEP_SESSION_ACTIVE = (
     update(LockSession)
@@ -55,33 +67,23 @@ async def close_overdue_sessions(db_session: AsyncSession, context: AppContext) 
         (col(LockSession.scheduled_end_at) <= LockSession.hard_end_at, EndReason.SCHEDULE),
         else_=EndReason.TIMEOUT,
     )
-    organisation_ids = await db_session.scalars(
+    result = await db_session.exec(
         update(LockSession)
         .where(col(LockSession.id).in_(overdue_ids))
         .values(ended_at=DEADLINE, end_reason=end_reason, is_end_estimated=True)
         .returning(col(LockSession.organisation_id))
     )
-    await publish_events(db_session, set(map(build_live_locks_topic, organisation_ids)))
-
-
-async def end_released_sessions(
-    db_session: AsyncSession, condition: ColumnElement[bool], released_at: datetime
-) -> None:
-    # started_at is the phone's time, so released_at can fall outside the session.
-    ended_at = func.greatest(LockSession.started_at, func.least(released_at, DEADLINE))
-    await db_session.exec(
-        update(LockSession)
-        .where(condition, IS_ACTIVE)
-        .values(ended_at=ended_at, end_reason=EndReason.REMOTE, is_end_estimated=True)
-    )
+    await publish_events(db_session, set(map(build_live_locks_topic, result.scalars())))
 
 
 async def end_member_sessions(
-    db_session: AsyncSession, organisation_id: UUID, member_id: UUID, removed_at: datetime
+    db_session: AsyncSession, member_id: UUID, removed_at: datetime
 ) -> None:
-    is_in_organisation = col(LockSession.organisation_id) == organisation_id
-    is_member_session = col(LockSession.member_id) == member_id
-    await end_released_sessions(db_session, is_in_organisation & is_member_session, removed_at)
+    connection = await db_session.connection()
+    await connection.execute(
+        END_RELEASED_SESSIONS.where(col(LockSession.member_id) == member_id),
+        {"released_at": removed_at},
+    )
 
 
 async def keep_session_active(

@@ -29,9 +29,7 @@ async def sync_lock_sessions(
 ) -> SyncResponse:
     results = await upsert_lock_sessions(db_session, caller, uploads, now)
     if caller.removed_at is not None:
-        await end_member_sessions(
-            db_session, caller.organisation_id, caller.member_id, caller.removed_at
-        )
+        await end_member_sessions(db_session, caller.member_id, caller.removed_at)
     elif any(upload.ended_at is None for upload in uploads):
         await apply_earlier_bulk_releases(db_session, caller)
     await publish_live_locks_change(db_session, caller.organisation_id)

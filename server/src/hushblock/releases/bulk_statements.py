@@ -11,6 +11,7 @@ from hushblock.lock_sessions.ownership import IS_OWNED_BY_CALLER
 from hushblock.members.models import Member
 from hushblock.releases.models import BulkRelease, ReleaseCommand
 from hushblock.rosters.models import RosterEntry
+from hushblock.sql_types import AnySelect
 
 # A bulk release and an upload in concurrent transactions would each miss the other's row. An
 # advisory lock per organisation orders them: uploads share it, and a bulk release excludes them.
@@ -31,7 +32,7 @@ IS_IN_RELEASE_SCOPE = and_(
 
 def build_command_insert(*conditions: ColumnElement[bool]) -> Select[UUID, UUID]:
     """The statement returns `(member_id, device_id)` for each command that it creates."""
-    commands = (
+    commands: AnySelect = (
         select(
             func.gen_random_uuid().label("id"),
             col(LockSession.id).label("lock_session_id"),

@@ -1,12 +1,15 @@
-"""The phone's side of a release: it is notified, fetches the command and acknowledges it."""
+"""The phone's side of a release: it is notified, fetches the command and acknowledges it.
+
+Like an upload, each request here updates sessions before any other table, to avoid deadlocks.
+"""
 
 from collections.abc import AsyncIterator
 from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, update
-from sqlmodel import col
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, update
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sse_starlette import ServerSentEvent
 
@@ -15,7 +18,7 @@ from hushblock.devices.service import record_device_contact
 from hushblock.events.broker import EventBroker
 from hushblock.events.publisher import publish_live_locks_change
 from hushblock.events.topics import build_device_topic
-from hushblock.lock_sessions.estimated_ends import end_released_sessions, keep_session_active
+from hushblock.lock_sessions.estimated_ends import END_RELEASED_SESSIONS, keep_session_active
 from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
 from hushblock.lock_sessions.ownership import IS_OWNED_BY_CALLER, build_ownership_parameters
 from hushblock.releases.bulk import apply_earlier_bulk_releases
@@ -29,28 +32,32 @@ from hushblock.releases.schemas import (
 
 MAX_STREAMS_PER_DEVICE = 2
 
+ACTIVE_SESSION_IDS = select(LockSession.id).where(IS_OWNED_BY_CALLER, IS_ACTIVE).scalar_subquery()
+IS_ACKNOWLEDGED = col(ReleaseCommand.id) == any_(bindparam("release_ids", type_=ARRAY(Uuid)))
+
 # A command is pending for as long as its session is active, so it is delivered again to a phone
-# that has acknowledged it but still reports the lock.
+# that has acknowledged it but still reports the lock. ARRAY() makes PostgreSQL find the sessions
+# first: with a join, a plan cached before a bulk release would visit all of its commands.
 SELECT_PENDING_RELEASES = (
-    select(
-        col(ReleaseCommand.id),
-        col(ReleaseCommand.lock_session_id).label("session_id"),
-        col(ReleaseCommand.issued_at),
-    )
-    .join(LockSession)
-    .where(IS_OWNED_BY_CALLER, IS_ACTIVE)
+    select(ReleaseCommand.id, ReleaseCommand.lock_session_id, ReleaseCommand.issued_at)
+    .where(col(ReleaseCommand.lock_session_id) == any_(func.array(ACTIVE_SESSION_IDS)))
     .order_by(col(ReleaseCommand.issued_at).desc())
     .limit(MAX_ACKNOWLEDGED_RELEASES)
+)
+
+SELECT_RELEASED_SESSION_IDS = select(ReleaseCommand.lock_session_id).where(IS_ACKNOWLEDGED)
+END_ACKNOWLEDGED_SESSIONS = END_RELEASED_SESSIONS.where(
+    IS_OWNED_BY_CALLER, col(LockSession.id).in_(SELECT_RELEASED_SESSION_IDS)
 )
 MARK_RELEASES_DELIVERED = (
     update(ReleaseCommand)
     .where(
-        col(ReleaseCommand.id).in_(bindparam("release_ids")),
+        IS_ACKNOWLEDGED,
+        col(ReleaseCommand.delivered_at).is_(None),
         col(ReleaseCommand.lock_session_id) == LockSession.id,
         IS_OWNED_BY_CALLER,
     )
-    .values(delivered_at=func.coalesce(ReleaseCommand.delivered_at, bindparam("now")))
-    .returning(col(ReleaseCommand.lock_session_id))
+    .values(delivered_at=bindparam("released_at"))
 )
 
 
@@ -71,7 +78,6 @@ async def list_pending_releases(
     db_session: AsyncSession, caller: Caller, query: PendingReleasesQuery, now: datetime
 ) -> PendingReleases:
     caller = replace(caller, device_id=caller.device_id or query.device_id)
-    # Sessions are updated before devices here and in an upload, so that the two cannot deadlock.
     if query.active_session_id is not None:
         await record_active_session(db_session, caller, query.active_session_id, now)
     if caller.device_id is not None:
@@ -79,7 +85,11 @@ async def list_pending_releases(
 
     connection = await db_session.connection()
     rows = await connection.execute(SELECT_PENDING_RELEASES, build_ownership_parameters(caller))
-    return PendingReleases(releases=[PendingRelease.model_validate(row) for row in rows])
+    releases = [
+        PendingRelease(id=release_id, session_id=lock_session_id, issued_at=issued_at)
+        for release_id, lock_session_id, issued_at in rows
+    ]
+    return PendingReleases(releases=releases)
 
 
 async def record_active_session(
@@ -94,10 +104,12 @@ async def acknowledge_releases(
     db_session: AsyncSession, caller: Caller, release_ids: list[UUID], now: datetime
 ) -> None:
     connection = await db_session.connection()
-    lock_session_ids = await connection.scalars(
-        MARK_RELEASES_DELIVERED,
-        {**build_ownership_parameters(caller), "release_ids": release_ids, "now": now},
-    )
+    parameters = {
+        **build_ownership_parameters(caller),
+        "release_ids": release_ids,
+        "released_at": now,
+    }
     # The phone has ended these locks, but may upload their exact end times much later.
-    await end_released_sessions(db_session, col(LockSession.id).in_(lock_session_ids.all()), now)
+    await connection.execute(END_ACKNOWLEDGED_SESSIONS, parameters)
+    await connection.execute(MARK_RELEASES_DELIVERED, parameters)
     await publish_live_locks_change(db_session, caller.organisation_id)

@@ -5,7 +5,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.audit.models import AuditAction
@@ -16,12 +16,11 @@ from hushblock.blocks.models import Block
 from hushblock.devices.models import Device
 from hushblock.errors import ApiError, NotFoundError
 from hushblock.events.publisher import publish_releases
-from hushblock.live_locks.visibility import is_member_visible
+from hushblock.live_locks.visibility import IS_MEMBER_VISIBLE, build_visibility_parameters
 from hushblock.lock_sessions.estimated_ends import end_member_sessions
 from hushblock.lock_sessions.models import LockSession
 from hushblock.members.models import Member
 from hushblock.releases.models import ReleaseCommand
-from hushblock.scoping import is_in_organisation
 
 
 async def release_lock_session(
@@ -56,12 +55,9 @@ async def get_visible_lock_session(
     rows = await db_session.exec(
         select(LockSession, Block.label)
         .join(Block)
-        .where(
-            LockSession.id == lock_session_id,
-            is_in_organisation(caller, LockSession),
-            LockSession.member_id == Member.id,
-            is_member_visible(caller),
-        )
+        .join(Member, col(Member.id) == LockSession.member_id)
+        .where(LockSession.id == lock_session_id, IS_MEMBER_VISIBLE),
+        params=build_visibility_parameters(caller),
     )
     row = rows.one_or_none()
     if row is None:
@@ -73,7 +69,7 @@ async def release_removed_member(db_session: AsyncSession, member: Member) -> No
     """End the member's locks, and make their phones poll and receive `member_removed`."""
     if member.removed_at is None:
         raise ValueError(f"removed_at of member {member.id} must be set")
-    await end_member_sessions(db_session, member.organisation_id, member.id, member.removed_at)
+    await end_member_sessions(db_session, member.id, member.removed_at)
     device_keys = await db_session.exec(
         select(Device.member_id, Device.id).where(Device.member_id == member.id)
     )

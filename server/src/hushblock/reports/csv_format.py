@@ -1,9 +1,11 @@
 """Writes CSV that a spreadsheet opens correctly."""
 
+import asyncio
 import csv
 import io
 from collections.abc import AsyncIterable, AsyncIterator, Iterable, Sequence
 from datetime import datetime
+from itertools import islice
 from zoneinfo import ZoneInfo
 
 from fastapi.responses import StreamingResponse
@@ -11,6 +13,8 @@ from fastapi.responses import StreamingResponse
 # Without it, Excel reads the file in the system's legacy encoding and corrupts accents.
 BYTE_ORDER_MARK = "\ufeff"
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+LOCAL_TIME_LENGTH = len("YYYY-MM-DD hh:mm:ss")
+ROWS_PER_CHUNK = 1000
 
 CsvRow = Sequence[str | int]
 
@@ -26,10 +30,14 @@ def create_csv_response(file_name: str, batches: AsyncIterable[Iterable[CsvRow]]
 
 async def encode_batches(batches: AsyncIterable[Iterable[CsvRow]]) -> AsyncIterator[str]:
     yield BYTE_ORDER_MARK
-    async for rows in batches:
-        buffer = io.StringIO()
-        csv.writer(buffer).writerows(rows)
-        yield buffer.getvalue()
+    async for batch in batches:
+        rows = iter(batch)
+        while chunk := list(islice(rows, ROWS_PER_CHUNK)):
+            buffer = io.StringIO()
+            csv.writer(buffer).writerows(chunk)
+            yield buffer.getvalue()
+            # Sending to a fast client never suspends, so let other requests run.
+            await asyncio.sleep(0)
 
 
 def format_text(text: str) -> str:
@@ -39,7 +47,10 @@ def format_text(text: str) -> str:
 
 def format_time(value: datetime | None, timezone: ZoneInfo) -> str:
     """Spreadsheets parse this format as a date, and one with a UTC offset as text."""
-    return "" if value is None else value.astimezone(timezone).strftime("%Y-%m-%d %H:%M:%S")
+    if value is None:
+        return ""
+    # isoformat is several times faster than strftime.
+    return value.astimezone(timezone).isoformat(" ")[:LOCAL_TIME_LENGTH]
 
 
 def format_minutes(duration_seconds: float | None) -> str:

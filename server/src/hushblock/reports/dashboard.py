@@ -1,9 +1,11 @@
+import asyncio
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Date, DateTime, Select, column, func, select, true, values
+from sqlalchemy import Date, DateTime, Row, Select, column, func, select, true, values
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.auth.caller import Caller
 from hushblock.blocks.models import Block
@@ -13,28 +15,33 @@ from hushblock.reports.period import Period
 from hushblock.reports.schemas import BlockTotals, Dashboard, DayTotals, PeriodTotals
 from hushblock.reports.totals import select_totals
 from hushblock.scoping import is_in_organisation
-
-AnySelect = Select[*tuple[Any, ...]]
+from hushblock.sql_types import AnySelect
 
 
 async def get_dashboard(
-    db_session: AsyncSession, caller: Caller, period: Period, now: datetime
+    engine: AsyncEngine, caller: Caller, period: Period, now: datetime
 ) -> Dashboard:
-    connection = await db_session.connection()
-    counts = (await connection.execute(select_current_counts(caller))).one()
-    totals = await connection.execute(select_period_totals(caller, period, now))
-    previous_period = period.get_previous_period()
-    previous_totals = await connection.execute(select_period_totals(caller, previous_period, now))
-    days = await connection.execute(select_day_totals(caller, period, now))
-    blocks = await connection.execute(select_block_totals(caller, period, now))
+    """Four of these queries each scan a whole period, so they run on parallel connections."""
+    [counts], [totals], [previous_totals], days, blocks = await asyncio.gather(
+        fetch_rows(engine, select_current_counts(caller)),
+        fetch_rows(engine, select_period_totals(caller, period, now)),
+        fetch_rows(engine, select_period_totals(caller, period.get_previous_period(), now)),
+        fetch_rows(engine, select_day_totals(caller, period, now)),
+        fetch_rows(engine, select_block_totals(caller, period, now)),
+    )
     return Dashboard(
         locked_now_count=counts.locked_now_count,
         member_count=counts.member_count,
-        totals=PeriodTotals.model_validate(totals.one()),
-        previous_totals=PeriodTotals.model_validate(previous_totals.one()),
+        totals=PeriodTotals.model_validate(totals),
+        previous_totals=PeriodTotals.model_validate(previous_totals),
         days=[DayTotals.model_validate(row) for row in days],
         blocks=[BlockTotals.model_validate(row) for row in blocks],
     )
+
+
+async def fetch_rows(engine: AsyncEngine, statement: AnySelect) -> Sequence[Row[*tuple[Any, ...]]]:
+    async with engine.connect() as connection:
+        return (await connection.execute(statement)).all()
 
 
 def select_current_counts(caller: Caller) -> Select[int, int]:

@@ -21,11 +21,13 @@ DateRange = Annotated[DateRangeQuery, Query()]
 
 @router.get("/admin/dashboard")
 async def get_dashboard(
-    db_session: DbSession, caller: AdminCaller, query: DateRange, now: Now
+    db_session: DbSession, context: Context, caller: AdminCaller, query: DateRange, now: Now
 ) -> Dashboard:
     """A lock counts on each day that it overlaps, and its time is split between those days."""
     period = await get_period(db_session, caller, query)
-    return await dashboard.get_dashboard(db_session, caller, period, now)
+    # Waiting for further connections while holding this one could deadlock the pool.
+    await db_session.close()
+    return await dashboard.get_dashboard(context.engine, caller, period, now)
 
 
 @router.get("/admin/sessions")

@@ -1,15 +1,16 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable
 from datetime import datetime
-from typing import Any
+from itertools import pairwise
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, select, tuple_
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col
 
 from hushblock.auth.caller import Caller
 from hushblock.blocks.models import Block
-from hushblock.lock_sessions.models import EndReason, LockSession, ReadMethod
+from hushblock.lock_sessions.models import MAX_LOCK_DURATION, EndReason, LockSession, ReadMethod
 from hushblock.members.models import Member
 from hushblock.reports.csv_format import (
     CsvRow,
@@ -22,7 +23,6 @@ from hushblock.reports.period import Period
 from hushblock.reports.totals import overlaps_interval
 from hushblock.scoping import is_in_organisation
 
-BATCH_SIZE = 1000
 METHOD_LABELS = {None: "", ReadMethod.NFC: "NFC", ReadMethod.QR: "QR"}
 END_REASON_LABELS = {
     None: "",
@@ -33,18 +33,34 @@ END_REASON_LABELS = {
 }
 
 
+class ExportedSession(NamedTuple):
+    """Its fields are much faster to read than the attributes of a SQLAlchemy row."""
+
+    display_name: str
+    email: str
+    block_label: str
+    started_at: datetime
+    ended_at: datetime | None
+    end_reason: EndReason | None
+    start_method: ReadMethod
+    end_method: ReadMethod | None
+    interrupted: bool
+    clock_changed: bool
+    is_end_estimated: bool
+
+
 async def generate_session_batches(
     engine: AsyncEngine, caller: Caller, period: Period, now: datetime
-) -> AsyncIterator[list[CsvRow]]:
-    """Each batch is its own query, so a slow download holds no connection."""
+) -> AsyncIterator[Iterable[CsvRow]]:
+    """Query one day at a time, so that memory is bounded and a download holds no connection."""
     yield [build_header(period.timezone)]
-    sort_columns = (col(LockSession.started_at), col(LockSession.id))
-    first_batch = (
+    started_at = col(LockSession.started_at)
+    statement = (
         select(
-            *sort_columns,
             col(Member.display_name),
             col(Member.email),
             col(Block.label),
+            started_at,
             col(LockSession.ended_at),
             col(LockSession.end_reason),
             col(LockSession.start_method),
@@ -59,17 +75,15 @@ async def generate_session_batches(
             is_in_organisation(caller, LockSession),
             overlaps_interval(period.start_at, period.end_at, now),
         )
-        .order_by(*sort_columns)
-        .limit(BATCH_SIZE)
+        .order_by(started_at, col(LockSession.id))
     )
-    statement = first_batch
-    while True:
+    day_ends = [day.end_at for day in period.split_into_days()]
+    for start_at, end_at in pairwise([period.start_at - MAX_LOCK_DURATION, *day_ends]):
         async with engine.connect() as connection:
-            rows = (await connection.execute(statement)).all()
-        yield [format_row(row, period.timezone) for row in rows]
-        if len(rows) < BATCH_SIZE:
-            return
-        statement = first_batch.where(tuple_(*sort_columns) > (rows[-1].started_at, rows[-1].id))
+            rows = await connection.execute(
+                statement.where(started_at >= start_at, started_at < end_at)
+            )
+        yield (format_row(ExportedSession(*row), period.timezone) for row in rows)
 
 
 def build_header(timezone: ZoneInfo) -> CsvRow:
@@ -89,12 +103,12 @@ def build_header(timezone: ZoneInfo) -> CsvRow:
     ]
 
 
-def format_row(row: Row[*tuple[Any, ...]], timezone: ZoneInfo) -> CsvRow:
+def format_row(row: ExportedSession, timezone: ZoneInfo) -> CsvRow:
     duration_seconds = (row.ended_at - row.started_at).total_seconds() if row.ended_at else None
     return [
         format_text(row.display_name),
         format_text(row.email),
-        format_text(row.label),
+        format_text(row.block_label),
         format_time(row.started_at, timezone),
         format_time(row.ended_at, timezone),
         format_minutes(duration_seconds),

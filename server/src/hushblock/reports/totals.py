@@ -1,12 +1,12 @@
 """The one definition of each figure, shared by the dashboard, the session list and the exports."""
 
 from datetime import datetime
-from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Select, and_, cast, extract, func, or_, select
+from sqlalchemy import BigInteger, ColumnElement, and_, cast, extract, func, or_, select
 from sqlmodel import col
 
 from hushblock.lock_sessions.models import MAX_LOCK_DURATION, LockSession
+from hushblock.sql_types import AnySelect
 
 TimeBound = datetime | ColumnElement[datetime]
 
@@ -23,7 +23,7 @@ def overlaps_interval(start_at: TimeBound, end_at: TimeBound, now: datetime) -> 
 
 def select_totals(
     condition: ColumnElement[bool], start_at: TimeBound, end_at: TimeBound, now: datetime
-) -> Select[*tuple[Any, ...]]:
+) -> AnySelect:
     """Select the fields of `PeriodTotals` for the sessions that match `condition`.
 
     `condition` and the bounds may refer to an enclosing query, for use in a lateral join.
