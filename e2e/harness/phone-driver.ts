@@ -61,8 +61,8 @@ export class PhoneDriver {
 
   /** Takes an existing member from Welcome to Home, with the blocks that exist by now. */
   async setUpMember(member: { email: string }) {
-    await this.setProtection({ accessibility: true, overlay: true });
     await this.setDeviceState({ cameraPermission: 'granted', notificationPermission: 'granted' });
+    await this.setProtection({ accessibility: true, overlay: true });
     await this.signIn(member);
     await this.getButton('Continue').click();
     await expect(this.app.getByRole('heading', { name: /^(Tap|Scan) your block/ })).toBeVisible();

@@ -1,6 +1,6 @@
 .steps {
   display: grid;
-  gap: 6px;
+  gap: 10px;
   counter-reset: step;
 }
 

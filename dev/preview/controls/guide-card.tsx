@@ -50,7 +50,7 @@ export function GuideCard({ data }: { data: PreviewData }): ReactElement {
         </li>
         <li>
           <p>Tap to lock, and again to unlock</p>
-          {block && <TapButton text={block.payload} label={`Tap ${block.label}`} />}
+          {block && <TapButton isFilled text={block.payload} label={`Tap ${block.label}`} />}
         </li>
         <li>
           <p>Try a social app while locked</p>

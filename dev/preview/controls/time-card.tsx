@@ -19,7 +19,7 @@ export function TimeCard(): ReactElement {
 
   return (
     <Card title="Time" icon="clock">
-      <Row label={`It is ${format(nowMs, 'EEE d MMM, HH:mm')} on the phone`}>
+      <Row label={format(nowMs, 'EEEE d MMMM, H:mm')}>
         <PillButton onClick={() => setWallClock(Date.now())}>Use real time</PillButton>
       </Row>
       <Row label="Let time pass">

@@ -6,7 +6,10 @@
   justify-content: center;
   gap: 20px;
   padding-left: 44px;
-  background: color-mix(in srgb, var(--surfaceTint) 55%, var(--background));
+  background: light-dark(
+    color-mix(in srgb, var(--surfaceTint) 60%, var(--background)),
+    var(--background)
+  );
   color: var(--text);
   color-scheme: light dark;
   font: 14px / 1.4 var(--mediumFont);
@@ -61,6 +64,11 @@
   border: 0;
 }
 
+/* Keeps keyboard focus out of Hushblock while another app is in front. */
+.phone:has(section) iframe {
+  visibility: hidden;
+}
+
 .bootScreen {
   position: absolute;
   inset: 0;
@@ -112,9 +120,9 @@
   .drawerHandle {
     position: absolute;
     top: 0;
-    left: calc(50% - 60px);
+    left: calc(50% - 80px);
     display: block;
-    width: 120px;
+    width: 160px;
     height: var(--topInset);
   }
 

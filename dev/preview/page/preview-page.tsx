@@ -35,7 +35,7 @@ export function PreviewPage(): ReactElement {
                 aria-expanded={isDrawerOpen}
                 onClick={() => setDrawerOpen(!isDrawerOpen)}
               >
-                <span>{isDrawerOpen ? 'Close' : 'Controls'}</span>
+                <span>{isDrawerOpen ? 'Back to the phone' : 'Guide and controls'}</span>
               </button>
               <p role="status" className={styles.hint}>
                 {hint}

@@ -2,8 +2,13 @@ import { AuthRequest } from 'expo-auth-session';
 
 import type { SignInBrowser } from '../../../mobile/src/adapters/sign-in-browser';
 
-const POPUP_FEATURES = 'popup,width=412,height=720';
 const CLOSE_POLL_INTERVAL_MS = 250;
+
+/** Opens at the window's left edge, over the phone, so that the guide's code stays visible. */
+function openPopup(url: string): Window | null {
+  const position = `left=${window.screenX + 30},top=${window.screenY + 120}`;
+  return window.open(url, '_blank', `popup,width=412,height=720,${position}`);
+}
 
 /** Resolves to the URL that sign-in-callback.html posts, or to null if `popup` is closed first. */
 function waitForCallbackUrl(popup: Window): Promise<string | null> {
@@ -33,7 +38,7 @@ export const popupSignInBrowser: SignInBrowser = {
     const request = new AuthRequest({ clientId: 'hushblock-preview', redirectUri });
     const url = await request.makeAuthUrlAsync({ authorizationEndpoint: signInUrl });
 
-    const popup = window.open(url, '_blank', POPUP_FEATURES);
+    const popup = openPopup(url);
     if (!popup) {
       alert('The sign-in page opens in a pop-up. Allow pop-ups for this page, then sign in again.');
       return null;

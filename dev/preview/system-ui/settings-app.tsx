@@ -4,6 +4,7 @@ import type { SettingsScreen } from '../../../mobile/src/adapters/lock-module';
 import { DeviceSwitch, type DeviceSwitchName } from '../controls/device-switch';
 import { useLockModule } from '../page/phone-context';
 import { AppWindow } from './app-window';
+import styles from './settings-app.module.css';
 
 const PAGES: Record<SettingsScreen | 'main', { title: string; switchNames: DeviceSwitchName[] }> = {
   main: {
@@ -22,9 +23,11 @@ export function SettingsApp(): ReactElement {
   const { title, switchNames } = PAGES[requestedScreen ?? 'main'];
   return (
     <AppWindow title={title} backTarget={requestedScreen ? 'hushblock' : 'launcher'}>
-      {switchNames.map((name) => (
-        <DeviceSwitch key={name} name={name} />
-      ))}
+      <div className={styles.switches}>
+        {switchNames.map((name) => (
+          <DeviceSwitch key={name} name={name} />
+        ))}
+      </div>
     </AppWindow>
   );
 }

@@ -21,7 +21,7 @@ test('the preview at phone width', async ({ phone }) => {
   await phone.page.setViewportSize({ width: 390, height: 844 });
   await saveScreenshots(phone.page, 'preview/narrow');
 
-  await phone.page.getByRole('button', { name: 'Controls' }).click();
+  await phone.page.getByRole('button', { name: 'Guide and controls' }).click();
   await saveScreenshots(phone.page, 'preview/narrow-drawer');
 });
 
