@@ -34,3 +34,8 @@
     inset: 21%;
   }
 }
+
+.description {
+  max-width: min(28rem, 100%);
+  text-wrap: balance;
+}

@@ -28,7 +28,7 @@ export function EmptyState({
       <Title order={titleOrder} fz="xl" maw="100%">
         {title}
       </Title>
-      <Text c="dimmed" maw="min(27rem, 100%)">
+      <Text c="dimmed" className={classes.description}>
         {description}
       </Text>
       {children && (

@@ -33,6 +33,8 @@ export function FilterSelect({
       w={190}
       leftSection={<FilterIcon size={18} aria-hidden />}
       leftSectionPointerEvents="none"
+      leftSectionWidth={38}
+      rightSectionWidth={30}
       searchable={isSearchable}
       maxDropdownHeight={340}
       data={allOptions.map(({ id, name }) => ({ value: id, label: name }))}

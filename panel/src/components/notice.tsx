@@ -1,5 +1,5 @@
 import { Alert } from '@mantine/core';
-import { Danger, InfoCircle } from 'iconsax-reactjs';
+import { Danger, LampOn } from 'iconsax-reactjs';
 import type { ReactElement, ReactNode } from 'react';
 
 interface NoticeProps {
@@ -9,7 +9,7 @@ interface NoticeProps {
 
 export function Notice({ tone, children }: NoticeProps): ReactElement {
   const isInformation = tone === 'primary';
-  const NoticeIcon = isInformation ? InfoCircle : Danger;
+  const NoticeIcon = isInformation ? LampOn : Danger;
   return (
     <Alert
       color={tone}

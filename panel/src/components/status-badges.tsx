@@ -6,8 +6,8 @@ import type { StatusBadge } from '../utils/lock-statuses';
 export function StatusBadges({ badges }: { badges: StatusBadge[] }): ReactElement {
   return (
     <Group gap={6}>
-      {badges.map(({ label, tone }) => (
-        <Badge key={label} color={tone}>
+      {badges.map(({ label, tone, explanation }) => (
+        <Badge key={label} color={tone} title={explanation}>
           {label}
         </Badge>
       ))}

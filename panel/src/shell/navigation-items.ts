@@ -5,7 +5,7 @@ import {
   ChartSquare,
   DocumentText,
   type Icon,
-  Lock,
+  Lock1,
   People,
   Profile2User,
   Setting2,
@@ -19,7 +19,7 @@ export interface NavigationItem {
   icon: Icon;
 }
 
-const LIVE_LOCKS_ITEM = { label: 'Live locks', to: '/live-locks', icon: Lock };
+const LIVE_LOCKS_ITEM = { label: 'Live locks', to: '/live-locks', icon: Lock1 };
 const SETTINGS_ITEM = { label: 'Settings', to: '/settings', icon: Setting2 };
 
 export function getNavigationItems(

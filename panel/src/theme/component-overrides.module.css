@@ -23,6 +23,7 @@
 
 .input {
   font-weight: 600;
+  text-overflow: ellipsis;
 
   &::placeholder {
     font-weight: 500;
@@ -38,6 +39,15 @@
   margin-top: 0.375rem;
   font-size: 0.8125rem;
   line-height: 1.4;
+}
+
+.choice:not(:checked) {
+  border-color: var(--mantine-color-dimmed);
+}
+
+.choiceLabel {
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 700;
 }
 
 .option {

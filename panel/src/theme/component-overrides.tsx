@@ -16,7 +16,10 @@ export const componentOverrides: MantineThemeComponents = {
   Anchor: { defaultProps: { fw: 700 } },
   Badge: { defaultProps: { variant: 'light' }, classNames: { root: classes.badge } },
   Button: { defaultProps: { radius: 'xl' }, classNames: { root: classes.button } },
-  Checkbox: { defaultProps: { iconColor: 'var(--color-on-primary)', radius: 'sm' } },
+  Checkbox: {
+    defaultProps: { iconColor: 'var(--color-on-primary)', radius: 'sm' },
+    classNames: { input: classes.choice, label: classes.choiceLabel },
+  },
   Drawer: {
     defaultProps: { ...dialogDefaultProps, position: 'bottom' },
     classNames: { content: classes.sheet, title: classes.dialogTitle },
@@ -46,7 +49,10 @@ export const componentOverrides: MantineThemeComponents = {
   Notification: {
     defaultProps: { radius: 'lg', withBorder: true, closeButtonProps: { 'aria-label': 'Dismiss' } },
   },
-  Radio: { defaultProps: { iconColor: 'var(--color-on-primary)' } },
+  Radio: {
+    defaultProps: { iconColor: 'var(--color-on-primary)' },
+    classNames: { radio: classes.choice, label: classes.choiceLabel },
+  },
   SegmentedControl: {
     defaultProps: { radius: 'xl', withItemsBorders: false },
     classNames: { label: classes.segmentLabel },
@@ -62,5 +68,8 @@ export const componentOverrides: MantineThemeComponents = {
     },
     classNames: { option: classes.option },
   },
-  Switch: { defaultProps: { size: 'md', withThumbIndicator: false } },
+  Switch: {
+    defaultProps: { size: 'md', withThumbIndicator: false },
+    classNames: { label: classes.choiceLabel },
+  },
 };

@@ -5,9 +5,10 @@ import type { Tone } from '../theme/palette';
 export interface StatusBadge {
   label: string;
   tone: Tone;
+  explanation?: string;
 }
 
-export const LOCK_STATUSES: Record<LiveLockStatus, StatusBadge & { explanation: string }> = {
+export const LOCK_STATUSES: Record<LiveLockStatus, Required<StatusBadge>> = {
   interrupted: {
     label: 'Interrupted',
     tone: 'error',

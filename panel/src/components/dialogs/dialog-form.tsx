@@ -29,14 +29,16 @@ export function DialogForm<Values extends object>({
   const mutation = useMutation({
     mutationFn: onSubmit,
     onSuccess: () => {
-      closeDialog();
       if (successMessage) showSuccess(successMessage);
     },
     onError: (error) => form.setErrors(getFieldErrors(error)),
   });
 
+  // A callback passed to `mutate` is skipped after unmount, so it cannot close a later dialog.
+  const submitForm = form.onSubmit((values) => mutation.mutate(values, { onSuccess: closeDialog }));
+
   return (
-    <form noValidate onSubmit={form.onSubmit((values) => mutation.mutate(values))}>
+    <form noValidate onSubmit={submitForm}>
       <Stack>
         {children}
         <FormError error={mutation.error} inlineFields={Object.keys(form.values)} />

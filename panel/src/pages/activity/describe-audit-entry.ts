@@ -4,25 +4,29 @@ import { ROLE_LABELS } from '../../utils/roles';
 import { formatCount } from '../../utils/text';
 import { formatIsoDateRange } from '../../utils/time-formatter';
 
-function describeReleaseScope({ lockCount, rosterName, blockLabel }: AuditDetails): string {
+interface AuditEvent extends Pick<AuditEntryPublic, 'action' | 'targetName'> {
+  details: Partial<AuditDetails>;
+}
+
+function describeReleaseScope({
+  lockCount,
+  rosterName,
+  blockLabel,
+}: Partial<AuditDetails>): string {
   const rosterText = rosterName ? ` in ${rosterName}` : '';
   const blockText = blockLabel ? ` on ${blockLabel}` : '';
   return `all locks${rosterText}${blockText} (${formatCount(lockCount ?? 0, 'phone')})`;
 }
 
-function describeRoleChange({ previousRole, role }: AuditDetails): string {
+function describeRoleChange({ previousRole, role }: Partial<AuditDetails>): string {
   return previousRole && role ? ` from ${ROLE_LABELS[previousRole]} to ${ROLE_LABELS[role]}` : '';
 }
 
-function describeExportRange({ startDate, endDate }: AuditDetails): string {
+function describeExportRange({ startDate, endDate }: Partial<AuditDetails>): string {
   return startDate && endDate ? ` for ${formatIsoDateRange(startDate, endDate)}` : '';
 }
 
-export function describeAuditEntry({
-  action,
-  targetName,
-  details,
-}: Pick<AuditEntryPublic, 'action' | 'targetName' | 'details'>): string {
+export function describeAuditEntry({ action, targetName, details }: AuditEvent): string {
   const target = targetName ?? 'a deleted member';
   switch (action) {
     case 'lock_released':

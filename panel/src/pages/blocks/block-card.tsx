@@ -48,7 +48,7 @@ export function BlockCard({ block }: { block: BlockPublic }): ReactElement {
               <Badge color="neutral">No tag yet</Badge>
             )}
             {block.defaultLockMinutes !== null && (
-              <Badge color="neutral">{formatMinutes(block.defaultLockMinutes)} locks</Badge>
+              <Badge color="neutral">Locks for {formatMinutes(block.defaultLockMinutes)}</Badge>
             )}
             {block.activeLockCount > 0 && (
               <Badge>{formatNumber(block.activeLockCount)} locked</Badge>

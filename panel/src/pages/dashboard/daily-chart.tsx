@@ -48,7 +48,10 @@ export function DailyChart({ days, selectedDate, onSelect }: DailyChartProps): R
       valueFormatter={formatNumber}
       barChartProps={{ barCategoryGap: '14%', title: 'Locked phones per day' }}
       barProps={{ radius: 10, isAnimationActive: !prefersReducedMotion }}
-      xAxisProps={{ tickFormatter: (date: string) => format(parseISO(date), tickPattern) }}
+      xAxisProps={{
+        minTickGap: 16,
+        tickFormatter: (date: string) => format(parseISO(date), tickPattern),
+      }}
       yAxisProps={{ allowDecimals: false, tickCount: 3, width: 44 }}
       tooltipProps={{ content: () => null, cursor: false }}
     >

@@ -1,6 +1,6 @@
 import type { OrganisationDetails } from '@hushblock/api-client';
 import { Image, Stack, Text, Title } from '@mantine/core';
-import { Box, Lock, Printer, Profile2User } from 'iconsax-reactjs';
+import { Box, Lock1, Printer, Profile2User } from 'iconsax-reactjs';
 import type { ReactElement } from 'react';
 import { useNavigate } from 'react-router';
 
@@ -47,7 +47,7 @@ export function SetupChecklist({
       title: 'Lock a phone',
       description:
         'Open the app and scan the label. To try it yourself, sign in with this account.',
-      icon: Lock,
+      icon: Lock1,
       isDone: setup.hasLock,
     },
   ];

@@ -1,6 +1,6 @@
 import type { Dashboard } from '@hushblock/api-client';
 import { SimpleGrid } from '@mantine/core';
-import { Clock, type Icon, Lock, Mobile, Timer1 } from 'iconsax-reactjs';
+import { Clock, type Icon, Lock1, Mobile, Timer1 } from 'iconsax-reactjs';
 import type { ReactElement } from 'react';
 
 import { IconChip } from '../../components/icon-chip';
@@ -39,7 +39,7 @@ export function StatCards({ dashboard }: { dashboard: Dashboard }): ReactElement
       <StatCard
         isHighlighted
         label="Locked now"
-        icon={Lock}
+        icon={Lock1}
         value={formatNumber(lockedNowCount)}
         note={`of ${formatCount(memberCount, 'member')}`}
       />

@@ -1,8 +1,6 @@
 import { listLiveLocksOptions } from '@hushblock/api-client/react-query';
-import { Button } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { Link } from 'react-router';
 
 import { Notice } from '../../components/notice';
 import { Page } from '../../components/page';
@@ -70,18 +68,7 @@ export function LiveLocksPage(): ReactElement {
         <ReleaseProgress bulkReleaseId={bulkReleaseId} onDismiss={() => setBulkReleaseId(null)} />
       )}
       {summary && <LockSummary summary={summary} />}
-      <LiveLocksCard
-        query={locksQuery}
-        search={search}
-        pagination={pagination}
-        emptyAction={
-          role === 'admin' && (
-            <Button component={Link} to="/dashboard/locks" variant="outline">
-              See past locks
-            </Button>
-          )
-        }
-      />
+      <LiveLocksCard query={locksQuery} search={search} pagination={pagination} />
     </Page>
   );
 }

@@ -15,12 +15,12 @@ export function LockSummary({ summary }: { summary: LiveLocksSummary }): ReactEl
   if (personCount === 0) return null;
 
   const segments = getSummarySegments(summary);
-  const cells =
-    personCount > MAX_CELL_COUNT
-      ? segments
-      : segments.flatMap(({ count, color }) =>
-          Array.from({ length: count }, () => ({ count: 1, color })),
-        );
+  const isProportional = personCount > MAX_CELL_COUNT;
+  const cells = isProportional
+    ? segments
+    : segments.flatMap(({ count, color }) =>
+        Array.from({ length: count }, () => ({ count: 1, color })),
+      );
 
   return (
     <SectionCard>
@@ -34,7 +34,15 @@ export function LockSummary({ summary }: { summary: LiveLocksSummary }): ReactEl
         <Stack gap={6} flex="1 1 20rem" miw={0}>
           <Flex gap={{ base: 2, sm: 4 }} aria-hidden>
             {cells.map(({ count, color }, index) => (
-              <Box key={index} flex={count} miw={4} h={26} bdrs={8} bg={color} />
+              <Box
+                key={index}
+                flex={count}
+                miw={4}
+                maw={isProportional ? undefined : 56}
+                h={26}
+                bdrs={8}
+                bg={color}
+              />
             ))}
           </Flex>
           <Flex columnGap="lg" wrap="wrap">

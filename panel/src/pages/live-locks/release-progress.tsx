@@ -36,7 +36,7 @@ function ProgressSummary({ lockCount, endedCount }: BulkReleaseProgress): ReactE
         <Text c="dimmed" size="sm">
           {isComplete
             ? 'A phone that locked offline is released when it reconnects.'
-            : `Waiting for ${formatCount(waitingCount, 'phone')}. A phone unlocks as soon as it is online with its screen on.`}
+            : `Waiting for ${formatCount(waitingCount, 'phone')} to wake up or come online.`}
         </Text>
       </Stack>
     </>

@@ -16,8 +16,8 @@ export function getRowBadges(row: RowState): StatusBadge[] {
   if (row.releaseSent) statuses.add('release_sent');
 
   return [...statuses].map((status) => {
-    const { label, tone } = LOCK_STATUSES[status];
+    const badge = LOCK_STATUSES[status];
     const isQrUnlock = status === 'unlocked_early' && row.endMethod === 'qr';
-    return { label: isQrUnlock ? `${label} · QR` : label, tone };
+    return isQrUnlock ? { ...badge, label: `${badge.label} · QR` } : badge;
   });
 }

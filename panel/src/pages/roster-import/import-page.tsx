@@ -31,7 +31,7 @@ export function ImportPage(): ReactElement {
       }
     >
       {isAccepted ? (
-        <ImportPreview file={file} />
+        <ImportPreview file={file} onDiscard={() => setFile(null)} />
       ) : (
         <SectionCard>
           {file && (

@@ -1,7 +1,11 @@
 import { previewRosterImport } from '@hushblock/api-client';
+import { Button } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { Danger } from 'iconsax-reactjs';
 import { type ReactElement, useState } from 'react';
 
+import { getErrorMessage, isRetryableError } from '../../api/errors';
+import { EmptyState } from '../../components/empty-state';
 import { Notice } from '../../components/notice';
 import { QueryState } from '../../components/query-state';
 import { SectionCard } from '../../components/section-card';
@@ -11,7 +15,12 @@ import { ColumnMappingFields, type ImportOptions } from './column-mapping-fields
 import { ImportRowsCard } from './import-rows-card';
 import { ImportSummaryCard } from './import-summary-card';
 
-export function ImportPreview({ file }: { file: File }): ReactElement {
+interface ImportPreviewProps {
+  file: File;
+  onDiscard: () => void;
+}
+
+export function ImportPreview({ file, onDiscard }: ImportPreviewProps): ReactElement {
   const terms = useRosterTerms();
   const [options, setOptions] = useState<ImportOptions>({});
   const body = { file, ...options };
@@ -23,6 +32,20 @@ export function ImportPreview({ file }: { file: File }): ReactElement {
     staleTime: 'static',
     gcTime: 0,
   });
+
+  if (previewQuery.isError && !isRetryableError(previewQuery.error)) {
+    return (
+      <SectionCard>
+        <EmptyState
+          icon={Danger}
+          title="This file can't be imported"
+          description={getErrorMessage(previewQuery.error)}
+        >
+          <Button onClick={onDiscard}>Start again</Button>
+        </EmptyState>
+      </SectionCard>
+    );
+  }
 
   return (
     <QueryState query={previewQuery}>

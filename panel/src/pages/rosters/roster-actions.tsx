@@ -1,6 +1,6 @@
 import { deleteRoster, renameRoster, type RosterPublic } from '@hushblock/api-client';
 import { Button, Group } from '@mantine/core';
-import { Edit2, Lock, Trash } from 'iconsax-reactjs';
+import { Edit2, Lock1, Trash } from 'iconsax-reactjs';
 import type { ReactElement } from 'react';
 import { Link, useNavigate } from 'react-router';
 
@@ -45,7 +45,7 @@ export function RosterActions({ roster }: { roster: RosterPublic }): ReactElemen
         to={`/live-locks?roster=${roster.id}`}
         variant="outline"
         flex="1 0 auto"
-        leftSection={<Lock size={18} aria-hidden />}
+        leftSection={<Lock1 size={18} aria-hidden />}
       >
         See who is locked
       </Button>
