@@ -16,6 +16,7 @@ from hushblock.validation_messages import format_validation_message
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELDS = 50
+DATABASE_ERRORS = (DBAPIError, PoolTimeoutError, OSError)
 UNAVAILABLE_SQLSTATE_CLASSES = (
     "08",  # Connection exception
     "28",  # Invalid authorization
@@ -38,7 +39,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(handle_api_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
-    for error_type in (DBAPIError, PoolTimeoutError, OSError):
+    for error_type in DATABASE_ERRORS:
         app.exception_handler(error_type)(handle_database_error)
     app.exception_handler(Exception)(handle_unexpected_error)
 

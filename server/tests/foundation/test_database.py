@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from tests.support.database import (
     add_temporary_constraint,
     build_database_url,
@@ -30,10 +32,23 @@ async def test_first_request_after_dropped_connections_succeeds(anonymous_client
     assert response.json() == {"status": "ok"}
 
 
-async def test_health_fails_while_the_database_is_unreachable(start_server, create_client):
+@pytest.fixture
+async def client_without_database(start_server, create_client):
     server = await start_server(DATABASE_URL=f"postgresql://{LOOPBACK_HOST}:{find_free_port()}/db")
+    return create_client(server=server)
 
-    response = await create_client(server=server).get("/health")
+
+async def test_sign_in_page_explains_an_unreachable_database(client_without_database):
+    form = {"email": "maya@example.com"}
+
+    response = await client_without_database.post("/auth/sign-in/send-code", data=form)
+
+    assert response.status_code == 503
+    assert "<h1>Sign-in is unavailable</h1>" in response.text
+
+
+async def test_health_fails_while_the_database_is_unreachable(client_without_database):
+    response = await client_without_database.get("/health")
 
     assert get_error(response) == (503, "service_unavailable")
 

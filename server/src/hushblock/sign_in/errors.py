@@ -6,8 +6,17 @@ from hushblock.errors import ApiError
 from hushblock.sign_in.pages import render_page
 
 
-class InvalidLinkError(ApiError):
+class FatalSignInError(ApiError):
     """The flow cannot continue, so this responds with a page that has no form."""
+
+    heading: str
+
+    def to_response(self) -> Response:
+        return render_page("error", self, heading=self.heading)
+
+
+class InvalidLinkError(FatalSignInError):
+    heading = "This link doesn't work"
 
     def __init__(self) -> None:
         super().__init__(
@@ -16,8 +25,16 @@ class InvalidLinkError(ApiError):
             "Close this page, go back to Hushblock and sign in from there.",
         )
 
-    def to_response(self) -> Response:
-        return render_page("invalid_link", self)
+
+class SignInUnavailableError(FatalSignInError):
+    heading = "Sign-in is unavailable"
+
+    def __init__(self) -> None:
+        super().__init__(
+            HTTPStatus.SERVICE_UNAVAILABLE,
+            "service_unavailable",
+            "Something is wrong on our side. Reload this page in a few minutes.",
+        )
 
 
 class MailUnavailableError(ApiError):

@@ -1,5 +1,7 @@
 """What every step of one sign-in shares: who asked for it, and where it ends."""
 
+import logging
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from datetime import timedelta
 from http import HTTPStatus
@@ -18,13 +20,16 @@ from hushblock.auth.models import Account
 from hushblock.auth.service import start_panel_session
 from hushblock.context import AppContext
 from hushblock.dependencies import Context, DbSession
+from hushblock.error_handlers import DATABASE_ERRORS
 from hushblock.errors import ApiError
 from hushblock.panel import PANEL_PATH
 from hushblock.rate_limits.service import RateLimit, consume_attempt
 from hushblock.settings import Settings
-from hushblock.sign_in.errors import InvalidLinkError
+from hushblock.sign_in.errors import InvalidLinkError, SignInUnavailableError
 from hushblock.sign_in.forms import SignInForm
 from hushblock.sign_in.pages import render_page
+
+logger = logging.getLogger(__name__)
 
 # A whole school shares one address, and one sign-in counts twice.
 IP_ADDRESS_LIMIT = RateLimit("sign_in_ip", max_attempts=10_000, window=timedelta(minutes=15))
@@ -94,17 +99,20 @@ def parse_authorization_request(
         raise InvalidLinkError from error
 
 
-async def get_sign_in_flow(request: Request, db_session: DbSession, context: Context) -> SignInFlow:
+async def get_sign_in_flow(
+    request: Request, db_session: DbSession, context: Context
+) -> AsyncIterator[SignInFlow]:
     # A form on another site could otherwise sign the browser in to that site's choice of account.
     is_cross_origin = request.headers.get("Sec-Fetch-Site") in {"cross-site", "same-site"}
     if request.method == "POST" and is_cross_origin:
         raise InvalidLinkError
-    return SignInFlow(
-        db_session,
-        context,
-        ip_address=request.client.host if request.client else "",
-        authorization_request=parse_authorization_request(request, context.settings),
-    )
+    ip_address = request.client.host if request.client else ""
+    authorization_request = parse_authorization_request(request, context.settings)
+    try:
+        yield SignInFlow(db_session, context, ip_address, authorization_request)
+    except DATABASE_ERRORS as error:
+        logger.exception("A database error interrupted a sign-in")
+        raise SignInUnavailableError from error
 
 
-Flow = Annotated[SignInFlow, Depends(get_sign_in_flow)]
+Flow = Annotated[SignInFlow, Depends(get_sign_in_flow, scope="function")]
