@@ -1,6 +1,8 @@
 import pytest
 
+from hushblock.events.topics import build_live_locks_topic
 from hushblock.rosters.models import RosterEntry, UnsupportedPhone
+from tests.events.helpers import capture_topics
 
 EMAIL = "noah@example.com"
 
@@ -28,6 +30,13 @@ async def test_adds_person_who_has_not_joined(admin_client, roster):
 
     entry, _ = await list_entries(admin_client, roster)
     assert (entry["displayName"], entry["status"]) == ("Ava", "not_joined")
+
+
+async def test_adding_person_notifies_live_locks(admin_client, database_url, roster):
+    async with capture_topics(database_url) as topics:
+        await add_entries(admin_client, roster, {"email": "ava@example.com"})
+
+    assert topics == [build_live_locks_topic(roster.organisation_id)]
 
 
 async def test_skips_duplicates_in_any_letter_case(admin_client, roster):

@@ -3,15 +3,13 @@ from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.audit.models import AuditAction
 from hushblock.audit.schemas import AuditDetails
 from hushblock.audit.service import record_audit_entry
 from hushblock.auth.caller import Caller
-from hushblock.database import has_rows
-from hushblock.deletion.models import DeletionRequest
+from hushblock.deletion.service import has_other_administrator
 from hushblock.errors import ApiError
 from hushblock.events.publisher import publish_live_locks_change
 from hushblock.members.models import Member, MemberRole
@@ -20,7 +18,7 @@ from hushblock.organisations.service import get_organisation
 from hushblock.releases.service import release_removed_member
 from hushblock.rosters.staff import delete_staff_assignments
 from hushblock.rosters.unsupported_phones import set_no_supported_phone
-from hushblock.scoping import get_in_organisation, select_in_organisation
+from hushblock.scoping import get_in_organisation
 
 
 async def update_member(
@@ -117,16 +115,7 @@ def change_exempt_package_limit(
 
 
 async def reject_last_admin(db_session: AsyncSession, caller: Caller, member: Member) -> None:
-    """An administrator whose deletion request is pending does not count as a successor."""
-    if member.role != MemberRole.ADMIN:
-        return
-    other_admins = select_in_organisation(caller, Member).where(
-        Member.id != member.id,
-        Member.role == MemberRole.ADMIN,
-        col(Member.removed_at).is_(None),
-        ~select(DeletionRequest).where(DeletionRequest.account_id == Member.account_id).exists(),
-    )
-    if not await has_rows(db_session, other_admins):
+    if member.role == MemberRole.ADMIN and not await has_other_administrator(db_session, member):
         raise ApiError(
             HTTPStatus.CONFLICT,
             "last_administrator",

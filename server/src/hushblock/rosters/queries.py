@@ -8,9 +8,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from hushblock.auth.caller import Caller
 from hushblock.errors import NotFoundError
 from hushblock.members.models import Member
-from hushblock.rosters.access import can_access_roster
 from hushblock.rosters.models import Roster, RosterEntry, RosterStaff
 from hushblock.rosters.schemas import RosterPublic, RosterStaffMember
+from hushblock.scoping import is_in_organisation
 from hushblock.sorting import get_natural_sort_key
 
 
@@ -18,7 +18,7 @@ async def list_rosters(
     db_session: AsyncSession, caller: Caller, *conditions: ColumnElement[bool]
 ) -> list[RosterPublic]:
     count_entries = select(func.count()).where(RosterEntry.roster_id == Roster.id).scalar_subquery()
-    statement = select(Roster, count_entries).where(can_access_roster(caller), *conditions)
+    statement = select(Roster, count_entries).where(is_in_organisation(caller, Roster), *conditions)
     rows = (await db_session.exec(statement)).all()
     staff_by_roster_id = await load_staff(db_session, [roster.id for roster, _ in rows])
     rosters = [

@@ -1,8 +1,9 @@
 from collections.abc import Sequence
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, delete, func, insert
+from sqlalchemy import Select, delete, func, insert
 from sqlalchemy import select as select_columns
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -81,9 +82,9 @@ async def copy_schedules(
     await validate_copy_targets(db_session, caller, target_ids)
 
     await db_session.exec(delete(Schedule).where(col(Schedule.block_id).in_(target_ids)))
-    copies = (
+    copies: Select[*tuple[Any, ...]] = (
         select_columns(
-            func.gen_random_uuid(type_=Uuid).label("id"),
+            func.gen_random_uuid().label("id"),
             col(Block.id).label("block_id"),
             col(Schedule.organisation_id),
             col(Schedule.weekdays),
