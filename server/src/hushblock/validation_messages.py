@@ -4,6 +4,8 @@ MESSAGE_TEMPLATES = {
     "missing": "Fill in this field.",
     "string_too_short": "Use at least {min_length} characters.",
     "string_too_long": "Use at most {max_length} characters.",
+    "too_short": "Add at least {min_length}.",
+    "too_long": "Add at most {max_length} at a time.",
     "greater_than_equal": "Enter {ge} or more.",
     "less_than_equal": "Enter {le} or less.",
     "value_error": "{error}",
