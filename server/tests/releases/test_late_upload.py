@@ -3,12 +3,22 @@
 import asyncio
 
 import pytest
+from sqlalchemy import text
 
+from hushblock.auth.caller import Caller
 from hushblock.events.topics import build_device_topic
+from hushblock.lock_sessions.schemas import LockSessionUpload
+from hushblock.lock_sessions.sync import sync_lock_sessions
 from hushblock.releases.models import ReleaseCommand
 from tests.events.helpers import capture_topics
 from tests.lock_sessions.helpers import add_minutes, build_upload, sync_uploads
 from tests.releases.helpers import list_released_session_ids, release_all_locks
+from tests.support.network import wait_until
+
+COUNT_BLOCKED_TRANSACTIONS = text(
+    "SELECT count(*) FROM pg_locks "
+    "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 @pytest.fixture
@@ -85,3 +95,18 @@ async def test_uploads_concurrent_with_the_release_are_all_released(
     await asyncio.gather(*requests)
 
     assert len(await factory.list_records(ReleaseCommand)) == 20
+
+
+async def test_release_waits_for_an_uncommitted_upload(
+    admin_client, device_client, context, member, earlier_upload
+):
+    caller = Caller(member.id, member.organisation_id, member.role, removed_at=None)
+    uploads = [LockSessionUpload(**earlier_upload)]
+
+    async with context.session_factory.begin() as db_session:
+        await sync_lock_sessions(db_session, caller, uploads, context.clock())
+        release_request = asyncio.create_task(release_all_locks(admin_client))
+        await wait_until(lambda: db_session.scalar(COUNT_BLOCKED_TRANSACTIONS))
+    await release_request
+
+    assert await list_released_session_ids(device_client) == [earlier_upload["id"]]

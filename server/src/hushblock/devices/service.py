@@ -1,24 +1,12 @@
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.auth.caller import Caller
 from hushblock.auth.tokens import generate_device_token, hash_token
 from hushblock.devices.models import Device
 from hushblock.devices.schemas import DeviceCredentials, DeviceRegistration
-
-UPDATE_LAST_SEEN_AT = (
-    update(Device)
-    .where(
-        col(Device.member_id) == bindparam("caller_member_id"),
-        col(Device.id) == bindparam("device_id"),
-    )
-    .values(last_seen_at=bindparam("now"))
-)
 
 
 async def register_device(
@@ -37,13 +25,3 @@ async def register_device(
         .on_conflict_do_update(index_elements=["id", "member_id"], set_=values)
     )
     return DeviceCredentials(device_token=device_token)
-
-
-async def record_device_contact(
-    db_session: AsyncSession, caller: Caller, device_id: UUID, now: datetime
-) -> None:
-    connection = await db_session.connection()
-    await connection.execute(
-        UPDATE_LAST_SEEN_AT,
-        {"caller_member_id": caller.member_id, "device_id": device_id, "now": now},
-    )

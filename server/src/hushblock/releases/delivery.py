@@ -14,7 +14,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sse_starlette import ServerSentEvent
 
 from hushblock.auth.caller import Caller
-from hushblock.devices.service import record_device_contact
+from hushblock.devices.models import Device
 from hushblock.events.broker import EventBroker
 from hushblock.events.publisher import publish_live_locks_change
 from hushblock.events.topics import build_device_topic
@@ -44,6 +44,15 @@ SELECT_PENDING_RELEASES = (
     .order_by(col(ReleaseCommand.issued_at).desc())
     .limit(MAX_ACKNOWLEDGED_RELEASES)
 )
+RECORD_DEVICE_CONTACT = (
+    update(Device)
+    .where(
+        col(Device.member_id) == bindparam("caller_member_id"),
+        col(Device.id) == bindparam("caller_device_id"),
+    )
+    .values(last_seen_at=bindparam("now"))
+)
+POLL_RELEASES = SELECT_PENDING_RELEASES.add_cte(RECORD_DEVICE_CONTACT.cte())
 
 SELECT_RELEASED_SESSION_IDS = select(ReleaseCommand.lock_session_id).where(IS_ACKNOWLEDGED)
 END_ACKNOWLEDGED_SESSIONS = END_RELEASED_SESSIONS.where(
@@ -80,11 +89,11 @@ async def list_pending_releases(
     caller = replace(caller, device_id=caller.device_id or query.device_id)
     if query.active_session_id is not None:
         await record_active_session(db_session, caller, query.active_session_id, now)
-    if caller.device_id is not None:
-        await record_device_contact(db_session, caller, caller.device_id, now)
 
     connection = await db_session.connection()
-    rows = await connection.execute(SELECT_PENDING_RELEASES, build_ownership_parameters(caller))
+    rows = await connection.execute(
+        POLL_RELEASES, {**build_ownership_parameters(caller), "now": now}
+    )
     releases = [
         PendingRelease(id=release_id, session_id=lock_session_id, issued_at=issued_at)
         for release_id, lock_session_id, issued_at in rows
