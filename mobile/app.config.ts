@@ -33,17 +33,7 @@ const LAUNCHER_BADGE_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-if (
-  process.env.NODE_ENV === 'production' &&
-  !process.env.EXPO_PUBLIC_SERVER_URL?.startsWith('https://')
-) {
-  throw new Error(
-    "A release build needs EXPO_PUBLIC_SERVER_URL, the server's https:// address, " +
-      `in the environment or in mobile/.env. Its value is ${process.env.EXPO_PUBLIC_SERVER_URL}.`,
-  );
-}
-
-const config: ExpoConfig = {
+const STATIC_CONFIG: ExpoConfig = {
   name: 'Hushblock',
   slug: 'hushblock',
   scheme: 'hushblock',
@@ -81,4 +71,14 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default function createExpoConfig(): ExpoConfig {
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL?.replace(/\/+$/, '');
+  if (process.env.NODE_ENV === 'production' && !serverUrl?.startsWith('https://')) {
+    throw new Error(
+      "A release build needs EXPO_PUBLIC_SERVER_URL, the server's https:// address, " +
+        `in the environment or in mobile/.env. Its value is ${serverUrl}.`,
+    );
+  }
+  // Inlined into the bundle instead, an earlier build's address would survive in Metro's cache.
+  return { ...STATIC_CONFIG, extra: { serverUrl } };
+}

@@ -24,6 +24,15 @@ void test("the bundle contains the Kotlin module's binding", () => {
   assert.ok(sources.includes('/mobile/modules/app-lock/index.ts'));
 });
 
+void test("a release build without the server's address fails and names the setting", () => {
+  const options = { serverUrl: '' };
+
+  assert.throws(
+    () => runTool('expo', ['export', '--output-dir', outputDirectory], options),
+    /needs EXPO_PUBLIC_SERVER_URL/,
+  );
+});
+
 void test('the bundle contains no development code', () => {
   assert.deepEqual(
     sources.filter((source) => DEVELOPMENT_SOURCE.test(source)),

@@ -43,7 +43,7 @@ before(async () => {
     path.join(APP_DIRECTORY, '../node_modules'),
     path.join(projectDirectory, 'node_modules'),
   );
-  runTool('expo', ['prebuild', '--platform', 'android', '--no-install'], projectDirectory);
+  runTool('expo', ['prebuild', '--platform', 'android', '--no-install'], { cwd: projectDirectory });
   appManifest = await readAndroidManifestAsync(
     path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
   );

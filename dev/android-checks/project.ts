@@ -9,11 +9,16 @@ import { ROOT_DIRECTORY } from '../stack/directories';
 export const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 
 /** Runs an installed command-line tool and returns its standard output. */
-export function runTool(command: string, commandArguments: string[], cwd = APP_DIRECTORY): string {
+export function runTool(
+  command: string,
+  commandArguments: string[],
+  { cwd = APP_DIRECTORY, serverUrl = 'https://hushblock.example' } = {},
+): string {
   return execFileSync(command, commandArguments, {
     cwd,
     encoding: 'utf8',
-    env: { ...process.env, EXPO_PUBLIC_SERVER_URL: 'https://hushblock.example' },
+    env: { ...process.env, EXPO_PUBLIC_SERVER_URL: serverUrl },
+    stdio: 'pipe',
   });
 }
 

@@ -4,10 +4,12 @@ import { Platform, type PlatformAndroidStatic } from 'react-native';
 import type { AppConfig } from '..';
 
 export function readAppConfig(): AppConfig {
-  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
-  if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL was not set when this bundle was built');
+  const serverUrl: unknown = Constants.expoConfig?.extra?.serverUrl;
+  if (typeof serverUrl !== 'string') {
+    throw new Error('EXPO_PUBLIC_SERVER_URL was not set when app.config.ts was evaluated');
+  }
   return {
-    serverUrl: serverUrl.replace(/\/+$/, ''),
+    serverUrl,
     appVersion: Constants.expoConfig?.version ?? '',
     platformVersion: `Android ${(Platform as PlatformAndroidStatic).constants.Release}`,
   };
