@@ -29,7 +29,7 @@ import {
   INITIAL_STATE,
   type Lock,
 } from './state';
-import { decideWindowAction, type WindowAction } from './window-policy';
+import { decideWindowAction, isTransientWindow, type WindowAction } from './window-policy';
 
 const SETTINGS_ALLOWANCE_MS = 60_000;
 
@@ -150,11 +150,11 @@ export class FakeLockModule implements LockModule {
   }
 
   /** A window-state event from `packageName`. */
-  openPackage(packageName: string): WindowAction {
+  openPackage(packageName: string, className = ''): WindowAction {
     this.evaluateLock();
+    if (isTransientWindow(packageName, className)) return 'none';
     const elapsedRealtimeMs = this.clock.getElapsedRealtimeMs();
     const action = decideWindowAction(this.store.getState(), packageName, elapsedRealtimeMs);
-    if (action === 'none') return action;
     this.store.setState({
       foregroundPackage: action === 'goHome' ? PACKAGE_NAMES.launcher : packageName,
       isOverlayVisible: action === 'showOverlay',

@@ -10,7 +10,8 @@ type Step =
   | { action: 'startLock'; id: string; scheduledEndMinute?: number }
   | { action: 'stopLock'; id: string; endReason: 'tap' | 'remote' }
   | { action: 'acknowledgeLockEnd'; id: string }
-  | { action: 'setEssentialPackage' | 'openPackage'; packageName: string }
+  | { action: 'setEssentialPackage'; packageName: string }
+  | { action: 'openPackage'; packageName: string; className?: string }
   | { action: 'advanceTime' | 'changeWallClock' | 'reboot'; minutes: number }
   | { action: 'openSettings'; canReadBlock: boolean }
   | { action: 'setProtection'; accessibility: boolean; overlay: boolean };
@@ -56,7 +57,7 @@ function applyStep(step: Step) {
     case 'setEssentialPackage':
       return lockModule.setExemptPackages([step.packageName]);
     case 'openPackage':
-      return lockModule.openPackage(step.packageName);
+      return lockModule.openPackage(step.packageName, step.className);
     case 'openSettings':
       return lockModule.openSettings('nfc', step.canReadBlock);
     case 'setProtection':

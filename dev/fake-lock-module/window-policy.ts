@@ -3,13 +3,16 @@ import { type FakeLockModuleState, getActiveLock } from './state';
 
 export type WindowAction = 'none' | 'hideOverlay' | 'showOverlay' | 'goHome';
 
+export function isTransientWindow(packageName: string, className: string): boolean {
+  if (packageName === PACKAGE_NAMES.settings) return /(SimDialogActivity|Dialog)$/.test(className);
+  return TRANSIENT_PACKAGES.includes(packageName);
+}
+
 export function decideWindowAction(
   state: FakeLockModuleState,
   packageName: string,
   elapsedRealtimeMs: number,
 ): WindowAction {
-  if (TRANSIENT_PACKAGES.includes(packageName)) return 'none';
-
   const lock = getActiveLock(state);
   if (!lock || !state.protection.accessibility) return 'hideOverlay';
   if (lock.exemptPackages.includes(packageName)) return 'hideOverlay';
