@@ -51,6 +51,16 @@ async def test_session_stays_active_before_its_deadline(run_job_at, factory, upl
     assert (await factory.get_record(LockSession)).ended_at is None
 
 
+async def test_session_dated_in_the_future_closes_twelve_hours_after_its_upload(
+    run_job_at, device_client, factory, device, block
+):
+    await sync_uploads(device_client, build_upload(device, block, startedAt="2035-01-01T09:00:00Z"))
+
+    await run_job_at(add_minutes(720))
+
+    assert (await factory.get_record(LockSession)).end_reason == "timeout"
+
+
 async def test_closing_a_session_notifies_the_panel(run_job_at, database_url, organisation, upload):
     async with capture_topics(database_url) as topics:
         await run_job_at(DEADLINE)

@@ -50,16 +50,13 @@ async def close_overdue_sessions(db_session: AsyncSession, context: AppContext) 
     """End sessions at their deadline, unless the phone has recently reported outlasting it."""
     now = context.clock()
     reported_active_at = col(LockSession.reported_active_at)
+    is_still_reported = reported_active_at >= func.greatest(DEADLINE, now - NO_CONTACT_TIMEOUT)
+    is_past_deadline = (now >= DEADLINE) & is_still_reported.is_not(True)
+    # A phone with a wrong date can upload a deadline that is years away.
+    is_past_max_duration = reported_active_at <= now - MAX_LOCK_DURATION
     overdue_ids = (
         select(LockSession.id)
-        .where(
-            IS_ACTIVE,
-            now >= DEADLINE,
-            or_(
-                reported_active_at.is_(None),
-                reported_active_at < func.greatest(DEADLINE, now - NO_CONTACT_TIMEOUT),
-            ),
-        )
+        .where(IS_ACTIVE, is_past_deadline | is_past_max_duration)
         # A row that is locked is being reported by its phone.
         .with_for_update(key_share=True, skip_locked=True)
     )
