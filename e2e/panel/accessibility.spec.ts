@@ -11,6 +11,7 @@ const SEED_TIMEOUT_MS = 300_000;
 
 const test = base.extend<object, { seededBackend: Backend }>({
   seededBackend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
     async ({}, provide) => {
       const { backend, stopBackend } = await startBackend(getSharedBackend().previewUrl);
       try {

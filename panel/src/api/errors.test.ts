@@ -1,7 +1,7 @@
 import { AxiosError, type AxiosResponse } from 'axios';
 import { describe, expect, it } from 'vitest';
 
-import { getErrorCode, getErrorMessage, isRetryableError } from './errors';
+import { getErrorCode, getErrorMessage, isRetryableError, quoteListItemErrors } from './errors';
 
 function createResponseError(status: number, data: unknown) {
   return new AxiosError('Failed', undefined, undefined, undefined, {
@@ -41,5 +41,17 @@ describe('isRetryableError', () => {
     [503, true],
   ])('for status %i is %s', (status, expected) => {
     expect(isRetryableError(createResponseError(status, {}))).toBe(expected);
+  });
+});
+
+describe('quoteListItemErrors', () => {
+  it('quotes the first refused item at the field of its list', () => {
+    const fieldErrors = { 'entries.1.email': 'Invalid.', 'entries.2.email': 'Invalid.' };
+
+    expect(quoteListItemErrors(fieldErrors, ['a', 'b', 'c'])).toEqual({ entries: '“b”: Invalid.' });
+  });
+
+  it('leaves the errors of other fields unchanged', () => {
+    expect(quoteListItemErrors({ name: 'Too long.' }, ['a'])).toEqual({ name: 'Too long.' });
   });
 });

@@ -26,3 +26,17 @@ export function getFieldErrors(error: unknown): Record<string, string> {
 export function isRetryableError(error: unknown): boolean {
   return isAxiosError(error) && (!error.response || error.response.status >= 500);
 }
+
+/** Moves an error such as `labels.3` to the list's one input, `labels`, and quotes `items[3]`. */
+export function quoteListItemErrors(
+  fieldErrors: Record<string, string>,
+  items: string[],
+): Record<string, string> {
+  const inputErrors: Record<string, string> = {};
+  for (const [path, message] of Object.entries(fieldErrors)) {
+    const [field = path, index] = path.split('.');
+    const item = items[Number(index)];
+    inputErrors[field] ??= item ? `“${item}”: ${message}` : message;
+  }
+  return inputErrors;
+}

@@ -11,7 +11,7 @@ interface FormErrorProps {
 
 /** Shows the part of a failed save that no input shows. */
 export function FormError({ error, inlineFields = [] }: FormErrorProps): ReactElement | null {
-  const fieldErrors = getFieldErrors(error);
-  if (!error || inlineFields.some((field) => field in fieldErrors)) return null;
+  const refusedFields = Object.keys(getFieldErrors(error)).map((path) => path.split('.')[0]);
+  if (!error || inlineFields.some((field) => refusedFields.includes(field))) return null;
   return <Notice tone="error">{getErrorMessage(error)}</Notice>;
 }

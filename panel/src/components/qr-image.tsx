@@ -9,15 +9,5 @@ interface QrImageProps {
 
 /** Dark on white in both colour schemes, because many scanners cannot read an inverted code. */
 export function QrImage({ label, text, size }: QrImageProps): ReactElement {
-  return (
-    <QRCode
-      role="img"
-      aria-label={label}
-      value={text}
-      size={size}
-      bg="white"
-      bdrs="md"
-      flex="none"
-    />
-  );
+  return <QRCode aria-label={label} value={text} size={size} bg="white" bdrs="md" flex="none" />;
 }

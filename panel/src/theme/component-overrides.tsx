@@ -39,6 +39,8 @@ export const componentOverrides: MantineThemeComponents = {
       shadow: 'md',
       radius: 14,
       withInitialFocusPlaceholder: false,
+      // Keeps the menu inside its page's landmark, and next to its button for screen readers.
+      withinPortal: false,
     },
     classNames: { item: classes.option },
   },
@@ -64,7 +66,7 @@ export const componentOverrides: MantineThemeComponents = {
       nothingFoundMessage: 'Nothing matches',
       rightSection: <ArrowDown2 size={16} aria-hidden />,
       rightSectionPointerEvents: 'none',
-      comboboxProps: { shadow: 'md' },
+      comboboxProps: { shadow: 'md', withinPortal: false },
     },
     classNames: { option: classes.option },
   },

@@ -17,20 +17,23 @@ interface OrganisationTypeDetails {
   rosterTerms: RosterTerms | null;
 }
 
+const CLASS_TERMS = { title: 'Classes', singular: 'class', plural: 'classes', exampleName: '9B' };
+const TEAM_TERMS = { title: 'Teams', singular: 'team', plural: 'teams', exampleName: 'Design' };
+
 export const ORGANISATION_TYPES: Record<OrganisationType, OrganisationTypeDetails> = {
   school: {
     label: 'School',
     icon: Teacher,
     exampleName: 'Riverside School',
     exampleBlockLabels: ['Room 14', 'Library'],
-    rosterTerms: { title: 'Classes', singular: 'class', plural: 'classes', exampleName: '9B' },
+    rosterTerms: CLASS_TERMS,
   },
   company: {
     label: 'Company',
     icon: Briefcase,
     exampleName: 'Harbour Studio',
     exampleBlockLabels: ['Boardroom', 'Workshop'],
-    rosterTerms: { title: 'Teams', singular: 'team', plural: 'teams', exampleName: 'Design' },
+    rosterTerms: TEAM_TERMS,
   },
   family: {
     label: 'Family',

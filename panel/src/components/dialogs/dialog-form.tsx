@@ -3,7 +3,7 @@ import type { UseFormReturnType } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 
-import { getFieldErrors } from '../../api/errors';
+import { getFieldErrors, quoteListItemErrors } from '../../api/errors';
 import { showSuccess } from '../../utils/notifications';
 import { FormError } from '../form-error';
 import { closeDialog } from './open-dialog';
@@ -13,6 +13,8 @@ interface DialogFormProps<Values extends object> {
   submitLabel: string;
   tone?: 'primary' | 'error';
   successMessage?: string;
+  /** The text of each item, if the form submits a list from one input. */
+  listItems?: string[];
   onSubmit: (values: Values) => Promise<unknown>;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ export function DialogForm<Values extends object>({
   submitLabel,
   tone,
   successMessage,
+  listItems = [],
   onSubmit,
   children,
 }: DialogFormProps<Values>): ReactElement {
@@ -31,7 +34,7 @@ export function DialogForm<Values extends object>({
     onSuccess: () => {
       if (successMessage) showSuccess(successMessage);
     },
-    onError: (error) => form.setErrors(getFieldErrors(error)),
+    onError: (error) => form.setErrors(quoteListItemErrors(getFieldErrors(error), listItems)),
   });
 
   // A callback passed to `mutate` is skipped after unmount, so it cannot close a later dialog.

@@ -1,6 +1,6 @@
 import { createBlocks } from '@hushblock/api-client';
 import { Textarea } from '@mantine/core';
-import { useForm } from '@mantine/form';
+import { isNotEmpty, useForm } from '@mantine/form';
 import type { ReactElement } from 'react';
 
 import { DialogForm } from '../../components/dialogs/dialog-form';
@@ -8,20 +8,20 @@ import { openDialog } from '../../components/dialogs/open-dialog';
 import { useMembership } from '../../hooks/use-membership';
 import { ORGANISATION_TYPES } from '../../utils/organisation-types';
 import { formatCount, splitLines } from '../../utils/text';
-import { validateLabelLines } from './block-labels';
 import { DefaultDurationInput, parseDefaultLockMinutes } from './default-duration-input';
 
 function AddBlocksForm(): ReactElement {
   const { exampleBlockLabels } = ORGANISATION_TYPES[useMembership().organisation.type];
   const form = useForm({
     initialValues: { labels: '', defaultLockMinutes: '' },
-    validate: { labels: validateLabelLines },
+    validate: { labels: isNotEmpty('Enter at least one label.') },
   });
   const labels = splitLines(form.values.labels);
 
   return (
     <DialogForm
       form={form}
+      listItems={labels}
       submitLabel={labels.length > 1 ? `Add ${labels.length} blocks` : 'Add block'}
       successMessage={`${formatCount(labels.length, 'block')} added`}
       onSubmit={({ defaultLockMinutes }) =>

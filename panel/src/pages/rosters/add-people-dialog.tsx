@@ -25,6 +25,7 @@ function AddPeopleForm({ rosterId }: { rosterId: string }): ReactElement {
   return (
     <DialogForm
       form={form}
+      listItems={entries.map(({ email }) => email)}
       submitLabel={entries.length > 1 ? `Add ${entries.length} people` : 'Add person'}
       onSubmit={addPeople}
     >
