@@ -18,6 +18,10 @@ test('Settings', async ({ phone, organisation, captureState, captureCrowdedState
     await captureState(`settings-${name}`, expectedText);
     await phone.getButton(closeLabel).click();
   }
+
+  await phone.getButton('What your group sees').click();
+  await phone.app.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureState('settings-privacy-end', 'Locks are kept for');
 });
 
 test('Data deletion', async ({ phone, organisation, captureState }) => {

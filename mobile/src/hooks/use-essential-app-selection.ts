@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { LaunchableApp } from '../adapters/lock-module';
 import {
   exceedsExemptPackageLimit,
   getExemptPackageLimit,
@@ -23,20 +24,22 @@ export function useEssentialAppAllowance(): EssentialAppAllowance {
 }
 
 interface EssentialAppSelection extends EssentialAppAllowance {
+  /** The saved apps come first, so they are visible without scrolling. */
+  sortedApps: LaunchableApp[];
   togglePackage: (packageName: string) => void;
 }
 
-/** An unsaved selection. A saved app that is not in `installedPackageNames` is left out of it. */
-export function useEssentialAppSelection(installedPackageNames: string[]): EssentialAppSelection {
+/** An unsaved selection from `apps`. It leaves out a saved app that has been uninstalled. */
+export function useEssentialAppSelection(apps: LaunchableApp[]): EssentialAppSelection {
   const allowance = useEssentialAppAllowance();
-  const [packageNames, setPackageNames] = useState(() =>
-    allowance.packageNames.filter((name) => installedPackageNames.includes(name)),
-  );
+  const savedApps = apps.filter((app) => allowance.packageNames.includes(app.packageName));
+  const sortedApps = [...savedApps, ...apps.filter((app) => !savedApps.includes(app))];
+  const [packageNames, setPackageNames] = useState(savedApps.map((app) => app.packageName));
 
   function togglePackage(packageName: string): void {
     const otherNames = packageNames.filter((name) => name !== packageName);
     setPackageNames(packageNames.includes(packageName) ? otherNames : [...otherNames, packageName]);
   }
 
-  return { ...allowance, packageNames, togglePackage };
+  return { ...allowance, sortedApps, packageNames, togglePackage };
 }

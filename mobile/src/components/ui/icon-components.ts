@@ -9,9 +9,9 @@ import Camera from 'iconsax-react-native/dist/esm/Camera';
 import CameraSlash from 'iconsax-react-native/dist/esm/CameraSlash';
 import ChartSquare from 'iconsax-react-native/dist/esm/ChartSquare';
 import Clock from 'iconsax-react-native/dist/esm/Clock';
-import CloudChange from 'iconsax-react-native/dist/esm/CloudChange';
 import CloudCross from 'iconsax-react-native/dist/esm/CloudCross';
 import Danger from 'iconsax-react-native/dist/esm/Danger';
+import ExportCurve from 'iconsax-react-native/dist/esm/ExportCurve';
 import Eye from 'iconsax-react-native/dist/esm/Eye';
 import EyeSlash from 'iconsax-react-native/dist/esm/EyeSlash';
 import Flag from 'iconsax-react-native/dist/esm/Flag';
@@ -79,6 +79,6 @@ export const iconComponents = {
   torch: Flash,
   trash: Trash,
   unlock: Unlock,
-  upload: CloudChange,
+  upload: ExportCurve,
   warning: Danger,
 };

@@ -23,6 +23,7 @@ interface SheetProps {
  * button. It is a separate window, so it needs its own gesture root and toast host.
  */
 export function Sheet({ onClose, children }: SheetProps): ReactElement {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -50,6 +51,10 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        {/* Hides content that scrolls under the system navigation bar. */}
+        <View
+          style={[styles.bottomInset, { height: insets.bottom, backgroundColor: colors.surface }]}
+        />
         <ToastHost />
       </GestureHandlerRootView>
     </Modal>
@@ -80,6 +85,7 @@ function SheetHandle(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
+  bottomInset: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   background: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handle: {
     width: 40,

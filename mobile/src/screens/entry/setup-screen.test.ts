@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { createTestApp } from '../../../../dev/test-app/create-test-app';
 import {
   getButton,

@@ -27,9 +27,8 @@ interface EssentialAppPickerProps {
 export function EssentialAppPicker({ apps, onSaved }: EssentialAppPickerProps): ReactElement {
   const { saveSelection } = useServices().essentialApps;
   const [query, setQuery] = useState('');
-  const { limit, packageNames, mustChooseAgain, togglePackage } = useEssentialAppSelection(
-    apps.map((app) => app.packageName),
-  );
+  const { limit, sortedApps, packageNames, mustChooseAgain, togglePackage } =
+    useEssentialAppSelection(apps);
   const save = useAsyncAction(async () => {
     const result = await saveSelection(packageNames);
     if (result === 'saved') onSaved();
@@ -39,7 +38,7 @@ export function EssentialAppPicker({ apps, onSaved }: EssentialAppPickerProps): 
   return (
     <>
       <ScreenList
-        data={searchApps(apps, query)}
+        data={searchApps(sortedApps, query)}
         keyExtractor={(app) => app.packageName}
         renderItem={({ item: app }) => (
           <EssentialAppRow

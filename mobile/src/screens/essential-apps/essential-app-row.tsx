@@ -3,10 +3,9 @@ import { Image, StyleSheet } from 'react-native';
 
 import type { LaunchableApp } from '../../adapters/lock-module';
 import { SelectionMark } from '../../components/common/selection-mark';
+import { ListRow } from '../../components/ui/list-row';
 import { Text } from '../../components/ui/text';
-import { Touchable } from '../../components/ui/touchable';
-import { radii, sizes, spacing } from '../../config/theme';
-import { useTheme } from '../../hooks/use-theme';
+import { radii, sizes } from '../../config/theme';
 
 interface EssentialAppRowProps {
   app: LaunchableApp;
@@ -21,34 +20,26 @@ export function EssentialAppRow({
   isLimitReached,
   onToggle,
 }: EssentialAppRowProps): ReactElement {
-  const { colors } = useTheme();
   const isDisabled = isLimitReached && !isSelected;
   return (
-    <Touchable
+    <ListRow
       role="checkbox"
       aria-label={app.label}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onToggle}
-      style={[styles.row, { borderColor: colors.border }, isDisabled && styles.disabled]}
+      style={isDisabled && styles.disabled}
     >
       <Image source={{ uri: app.iconUri }} style={styles.icon} />
       <Text weight="semibold" style={styles.label}>
         {app.label}
       </Text>
       <SelectionMark isSelected={isSelected} />
-    </Touchable>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-  },
   disabled: { opacity: 0.45 },
   icon: { width: sizes.iconChip, height: sizes.iconChip, borderRadius: radii.chip },
   label: { flex: 1 },

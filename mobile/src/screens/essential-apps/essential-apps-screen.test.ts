@@ -30,6 +30,16 @@ test('saves the chosen app', async () => {
   expect(getButton('Essential apps, 1 of 2')).toBeOnTheScreen();
 });
 
+test('lists a saved app first', async () => {
+  await renderPicker(1);
+  await pressControl('checkbox', 'Speech Board');
+  await pressButton('Save');
+
+  await pressButton('Essential apps');
+
+  expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Speech Board');
+});
+
 test('disables the other apps at the limit', async () => {
   await renderPicker(1);
 

@@ -12,7 +12,7 @@ import { durationsMs, lockedGradient, lockedTheme } from '../../config/theme';
 import { useIsLocked } from '../../hooks/use-lock';
 
 /** The centre of Home's block illustration, as a fraction of the window height. */
-const ORIGIN_Y_RATIO = 0.37;
+const ORIGIN_Y_RATIO = 0.39;
 /** The progress at which the circle covers the screen and the gradient starts to fade in. */
 const COVERED_PROGRESS = 0.85;
 

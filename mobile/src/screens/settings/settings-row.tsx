@@ -3,11 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components/ui/badge';
 import { Icon, type IconName } from '../../components/ui/icon';
+import { ListRow } from '../../components/ui/list-row';
 import { Row } from '../../components/ui/stack';
 import { Text } from '../../components/ui/text';
-import { Touchable } from '../../components/ui/touchable';
 import { spacing, toneColors, type Tone } from '../../config/theme';
-import { useTheme } from '../../hooks/use-theme';
 
 export interface SettingsRowProps {
   icon: IconName;
@@ -29,14 +28,13 @@ export function SettingsRow({
   valueTone,
   isDisabled = false,
 }: SettingsRowProps): ReactElement {
-  const { colors } = useTheme();
   const color = toneColors[isDisabled ? 'neutral' : tone].foreground;
   return (
-    <Touchable
+    <ListRow
       aria-label={value ? `${label}, ${value}` : label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.row, { borderColor: colors.border }]}
+      style={styles.row}
     >
       <Icon name={icon} color={color} variant="Bold" />
       <Row gap="xs" style={styles.content}>
@@ -51,19 +49,12 @@ export function SettingsRow({
         )}
       </Row>
       {!isDisabled && <Icon name="forward" color="textMuted" size={16} />}
-    </Touchable>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.lg,
-    borderBottomWidth: 1,
-  },
+  row: { paddingHorizontal: spacing.xs, paddingVertical: spacing.lg },
   content: { flex: 1, flexWrap: 'wrap', justifyContent: 'space-between' },
   label: { flexShrink: 1 },
 });
