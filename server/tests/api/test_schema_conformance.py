@@ -32,7 +32,7 @@ CONFIG = {
     "checks": {"enabled": False} | {name: {"enabled": True} for name in ENABLED_CHECKS},
 }
 # Three quarters of the UUIDs. The others stay unknown to the server.
-REPLACED_UUID = re.compile(r"[0-9a-b][0-9a-f]{7}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+REPLACED_UUID = re.compile(r"[0-9ab][0-9a-f]{7}(-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 
 # The event streams take no input and never end.
 schema = schemathesis.openapi.from_path(
