@@ -39,10 +39,26 @@ test('History returns after a reinstall', async ({ phone, backend, member, block
   await phone.setUpMember(member);
   await phone.lockWithBlock(block);
   await phone.unlockWithBlock(block);
-  await expect.poll(() => listLockSessionRows(backend, member)).toMatchObject([{ state: 'ended' }]);
+  await expect
+    .poll(() => listLockSessionRows(backend, member))
+    .toMatchObject([{ end_reason: 'tap' }]);
 
   await phone.reinstall();
   await phone.setUpMember(member);
 
   await expect(await phone.findHistoryEntries(block)).toContainText('Tap');
+});
+
+test('a locked phone opens on its lock after a restart with no network', async ({
+  phone,
+  member,
+  block,
+}) => {
+  await phone.setUpMember(member);
+  await phone.lockWithBlock(block);
+  await phone.setDeviceState({ isOnline: false });
+
+  await phone.page.reload();
+
+  await phone.expectLocked();
 });

@@ -12,12 +12,13 @@ function getCard(page: Page, name: string) {
 test('the guide leads from Welcome to a covered app', async ({ phone, page, member, block }) => {
   const guide = getCard(page, 'Lock the phone in a minute');
   const latestCode = guide.getByRole('group', { name: 'Latest sign-in code' }).getByRole('button');
-  const previousCode = await latestCode.innerText();
+  await expect(guide).toContainText(`Sent to ${member.email}`);
+  const signUpCode = await latestCode.innerText();
 
   const popup = await phone.openSignInPopup();
   await popup.getByLabel('Email address').fill(member.email);
   await popup.getByRole('button', { name: 'Email me a code' }).click();
-  await expect(latestCode).not.toHaveText(previousCode);
+  await expect(latestCode).not.toHaveText(signUpCode);
   await popup.getByLabel('6-digit code').fill(await latestCode.innerText());
   await popup.getByRole('button', { name: 'Continue' }).click();
   await guide.getByRole('button', { name: 'Grant both' }).click();
@@ -40,7 +41,7 @@ test('at phone width, a tap from the drawer closes it and locks the phone', asyn
   await phone.setUpMember(member);
   const blockRow = getCard(page, 'Blocks and codes').getByRole('group', { name: block.label });
 
-  await page.getByRole('button', { name: 'Controls' }).click();
+  await page.getByRole('button', { name: 'Guide and controls' }).click();
   await blockRow.getByRole('button', { name: 'Tap' }).click();
 
   await expect(blockRow).toBeHidden();

@@ -8,16 +8,21 @@ test('closing the hosted page cancels the sign-in', async ({ phone }) => {
   await expect(phone.app.getByRole('alert')).toContainText(/cancelled/i);
 });
 
-test('a locked phone opens on its lock after a restart with no network', async ({
+test("another account on the same phone does not see the first one's locks", async ({
   phone,
+  organisation,
   member,
   block,
 }) => {
   await phone.setUpMember(member);
   await phone.lockWithBlock(block);
-  await phone.setDeviceState({ isOnline: false });
+  await phone.unlockWithBlock(block);
+  await phone.openTab('Settings');
+  await phone.getButton('Sign out').click();
+  await phone.getButton('Yes, sign out').click();
 
-  await phone.page.reload();
+  await phone.setUpMember(await organisation.addMember('Leo Martin'));
 
-  await phone.expectLocked();
+  await phone.openTab('History');
+  await expect(phone.app.getByRole('heading', { name: 'No locks yet' })).toBeVisible();
 });
