@@ -4,7 +4,9 @@ import pytest
 from pydantic_core import to_jsonable_python
 
 from hushblock.devices.models import Device
+from hushblock.events.topics import build_live_locks_topic
 from hushblock.lock_sessions.models import MAX_LOCK_DURATION, LockSession
+from tests.events.helpers import capture_topics
 from tests.lock_sessions.helpers import add_end, add_minutes, build_upload, sync_uploads
 from tests.support.clock import NOW
 
@@ -79,6 +81,13 @@ async def test_upload_records_the_last_contact(member_client, factory, device, b
     await sync_uploads(member_client, build_upload(device, block))
 
     assert (await factory.get_record(Device)).last_seen_at == clock.now
+
+
+async def test_upload_notifies_the_panel(member_client, database_url, device, block):
+    async with capture_topics(database_url) as topics:
+        await sync_uploads(member_client, build_upload(device, block))
+
+    assert topics == [build_live_locks_topic(block.organisation_id)]
 
 
 async def test_concurrent_batches_in_opposite_orders_store_every_end(

@@ -14,6 +14,7 @@ from hushblock.events.topics import build_live_locks_topic
 from hushblock.lock_sessions.models import (
     DEADLINE,
     IS_ACTIVE,
+    MAX_LOCK_DURATION,
     NO_CONTACT_TIMEOUT,
     EndReason,
     LockSession,

@@ -8,7 +8,7 @@ from sqlalchemy import text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.auth.caller import Caller
-from hushblock.events.publisher import publish_live_locks_change
+from hushblock.events.topics import EVENT_CHANNEL, build_live_locks_topic
 from hushblock.lock_sessions.estimated_ends import end_member_sessions
 from hushblock.lock_sessions.models import MAX_LOCK_DURATION
 from hushblock.lock_sessions.schemas import (
@@ -32,7 +32,6 @@ async def sync_lock_sessions(
         await end_member_sessions(db_session, caller.member_id, caller.removed_at)
     elif any(upload.ended_at is None for upload in uploads):
         await apply_earlier_bulk_releases(db_session, caller)
-    await publish_live_locks_change(db_session, caller.organisation_id)
     return SyncResponse(results=results, removed=caller.removed_at is not None)
 
 
@@ -50,6 +49,8 @@ async def upsert_lock_sessions(
             "removed_at": caller.removed_at,
             "max_duration": MAX_LOCK_DURATION,
             "now": now,
+            "event_channel": EVENT_CHANNEL,
+            "live_locks_topic": build_live_locks_topic(caller.organisation_id),
         },
     )
     return [

@@ -66,4 +66,6 @@ SELECT
     coalesce(error_code, CASE WHEN saved.id IS NULL THEN 'session_id_conflict' END) AS error_code
 FROM validated
 LEFT JOIN saved ON saved.id = validated.id
+-- Notifying the panels here saves a round trip.
+CROSS JOIN pg_notify(:event_channel, :live_locks_topic)
 ORDER BY ordinality
