@@ -63,7 +63,11 @@ export class PhoneDriver {
   async setUpMember(member: { email: string }) {
     await this.setDeviceState({ cameraPermission: 'granted', notificationPermission: 'granted' });
     await this.setProtection({ accessibility: true, overlay: true });
-    await this.signIn(member);
+    const [checksRequest] = await Promise.all([
+      this.page.waitForRequest('**/blocks/checks', { timeout: 0 }),
+      this.signIn(member),
+    ]);
+    await checksRequest.response();
     await this.getButton('Continue').click();
     await expect(this.app.getByRole('heading', { name: /^(Tap|Scan) your block/ })).toBeVisible();
   }

@@ -49,9 +49,3 @@
   grid-template-columns: repeat(auto-fit, minmax(180px, 1fr));
   gap: 0 28px;
 }
-
-.buttons {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 6px;
-}

@@ -4,7 +4,7 @@ import { revealPhone } from '../page/page-store';
 import { usePhone } from '../page/phone-context';
 import styles from './control-panel.module.css';
 import { DeviceSwitch } from './device-switch';
-import { Card, PillButton } from './ui';
+import { ButtonGroup, Card, PillButton } from './ui';
 
 export function DeviceCard(): ReactElement {
   const { rebootPhone, reinstallApp } = usePhone();
@@ -24,10 +24,10 @@ export function DeviceCard(): ReactElement {
         <DeviceSwitch name="cameraHardware" />
         <DeviceSwitch name="fullStorage" />
       </div>
-      <div className={styles.buttons}>
+      <ButtonGroup>
         <PillButton onClick={() => runAction(rebootPhone)}>Reboot</PillButton>
         <PillButton onClick={() => runAction(reinstallApp)}>Reinstall Hushblock</PillButton>
-      </div>
+      </ButtonGroup>
     </Card>
   );
 }

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { type FakeSticker, STICKERS } from '../../fake-adapters';
 import { revealPhone } from '../page/page-store';
 import { useDeviceState, usePhone } from '../page/phone-context';
-import styles from './control-panel.module.css';
 import { TapButton } from './read-buttons';
-import { Card, Note, PillButton, Row } from './ui';
+import { ButtonGroup, Card, Note, PillButton, Row } from './ui';
 
 const OTHER_BLOCK_PAYLOAD = 'blk1:00000000-0000-4000-8000-000000000000:00000000';
 
@@ -29,13 +28,13 @@ export function StickersCard(): ReactElement {
   return (
     <Card title="NFC stickers" icon="nfc">
       <Note>As an administrator, open Settings, “Set up a block”, then hold one to the phone.</Note>
-      <div className={styles.buttons}>
+      <ButtonGroup>
         {Object.entries(STICKERS_BY_LABEL).map(([label, sticker]) => (
           <PillButton key={label} onClick={() => holdSticker(sticker)}>
             {label}
           </PillButton>
         ))}
-      </div>
+      </ButtonGroup>
       {lastSticker?.text && (
         <Row label="The same sticker">
           <TapButton text={lastSticker.text} />

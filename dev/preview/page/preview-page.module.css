@@ -95,6 +95,7 @@
 
 .controls {
   flex: 0 1 1000px;
+  align-content: safe center;
   height: 100%;
   padding: 20px 24px;
   overflow-y: auto;

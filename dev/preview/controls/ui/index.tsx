@@ -25,9 +25,13 @@ export function Row({ label, children }: PropsWithChildren<{ label: string }>): 
   return (
     <div role="group" aria-label={label} className={styles.row}>
       <span>{label}</span>
-      {children}
+      <ButtonGroup>{children}</ButtonGroup>
     </div>
   );
+}
+
+export function ButtonGroup({ children }: PropsWithChildren): ReactElement {
+  return <div className={styles.buttonGroup}>{children}</div>;
 }
 
 export function Note({ children }: PropsWithChildren): ReactElement {

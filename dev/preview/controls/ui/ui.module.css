@@ -25,8 +25,15 @@
 }
 
 .row > :first-child {
-  flex: 1 1 110px;
+  flex: 1 1 auto;
   overflow-wrap: anywhere;
+}
+
+.buttonGroup {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px;
 }
 
 .button {
