@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.lock_sessions.helpers import add_end, build_upload, sync_uploads
@@ -158,6 +160,16 @@ async def test_another_organisations_locks_are_not_counted(other_admin_client, c
 
     assert (dashboard["lockedNowCount"], dashboard["totals"]["lockCount"]) == (0, 0)
     assert (list_day_figures(dashboard), dashboard["blocks"]) == ([(0, 0)], [])
+
+
+async def test_more_dashboards_than_pooled_connections_all_complete(admin_client, settings):
+    request_count = 2 * settings.database_pool_size
+
+    dashboards = await asyncio.gather(
+        *(get_dashboard(admin_client, "2027-01-01", "2027-01-01") for _ in range(request_count))
+    )
+
+    assert [dashboard["memberCount"] for dashboard in dashboards] == [1] * request_count
 
 
 @pytest.mark.parametrize(

@@ -4,8 +4,9 @@ from fastapi import APIRouter, Query
 
 from hushblock.auth.dependencies import AdminCaller
 from hushblock.dependencies import Context, DbSession, Now
-from hushblock.reports import dashboard, exports, sessions
+from hushblock.reports import dashboard, sessions
 from hushblock.reports.csv_format import CsvResponse
+from hushblock.reports.exports import MEMBER_TOTALS_EXPORT, SESSION_EXPORT, start_export
 from hushblock.reports.period import get_period
 from hushblock.reports.schemas import (
     Dashboard,
@@ -47,8 +48,7 @@ async def export_lock_sessions(
     db_session: DbSession, context: Context, caller: AdminCaller, query: DateRange
 ) -> CsvResponse:
     """Download the sessions that overlap the range, oldest first."""
-    period = await get_period(db_session, caller, query)
-    return exports.export_lock_sessions(db_session, context, caller, period)
+    return await start_export(db_session, context, caller, query, SESSION_EXPORT)
 
 
 @router.get("/admin/exports/member-totals", response_class=CsvResponse)
@@ -56,5 +56,4 @@ async def export_member_totals(
     db_session: DbSession, context: Context, caller: AdminCaller, query: DateRange
 ) -> CsvResponse:
     """Download each member's lock count and time locked in the range."""
-    period = await get_period(db_session, caller, query)
-    return exports.export_member_totals(db_session, context, caller, period)
+    return await start_export(db_session, context, caller, query, MEMBER_TOTALS_EXPORT)
