@@ -6,10 +6,11 @@ import { test } from 'node:test';
 
 import configPlugins from 'expo/config-plugins';
 
-import { APP_DIRECTORY, listFiles } from './project';
+import { MOBILE_DIRECTORY } from '../stack/directories';
+import { listFiles } from './project';
 
 const NAMESPACE = 'app.hushblock.applock';
-const MODULE_DIRECTORY = path.join(APP_DIRECTORY, 'modules/app-lock');
+const MODULE_DIRECTORY = path.join(MOBILE_DIRECTORY, 'modules/app-lock');
 const PUBLIC_DECLARATION = /^(?:data |enum )?(?:class|interface|fun) (\w+)/gm;
 
 const manifestFile = path.join(MODULE_DIRECTORY, 'android/src/main/AndroidManifest.xml');

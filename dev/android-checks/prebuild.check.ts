@@ -5,7 +5,8 @@ import { before, test } from 'node:test';
 
 import configPlugins, { type AndroidManifest } from 'expo/config-plugins';
 
-import { APP_DIRECTORY, createTemporaryDirectory, listFiles, runTool } from './project';
+import { MOBILE_DIRECTORY, ROOT_DIRECTORY } from '../stack/directories';
+import { createTemporaryDirectory, listFiles, runTool } from './project';
 
 const { getMainApplicationOrThrow, readAndroidManifestAsync } =
   configPlugins.AndroidConfig.Manifest;
@@ -37,10 +38,12 @@ let appManifest: AndroidManifest;
 // Prebuild runs in a copy, so that it neither creates nor overwrites mobile/android.
 before(async () => {
   for (const name of ['app.config.ts', 'assets', 'package.json', 'plugins']) {
-    cpSync(path.join(APP_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
+    cpSync(path.join(MOBILE_DIRECTORY, name), path.join(projectDirectory, name), {
+      recursive: true,
+    });
   }
   symlinkSync(
-    path.join(APP_DIRECTORY, '../node_modules'),
+    path.join(ROOT_DIRECTORY, 'node_modules'),
     path.join(projectDirectory, 'node_modules'),
   );
   runTool('expo', ['prebuild', '--platform', 'android', '--no-install'], { cwd: projectDirectory });
@@ -72,13 +75,15 @@ void test("ML Kit's metrics transport is removed", () => {
 void test('the app and its libraries leave only the expected permissions unblocked', async () => {
   const libraryManifests = await Promise.all(listLibraryManifests().map(readAndroidManifestAsync));
 
-  const requested = new Set(
+  const requestedPermissions = new Set(
     [appManifest, ...libraryManifests].flatMap(getPermissions).map(getName),
   );
-  const blocked = getPermissions(appManifest).filter(isRemoved).map(getName);
+  const blockedPermissions = getPermissions(appManifest).filter(isRemoved).map(getName);
 
-  const unblocked = [...requested].filter((permission) => !blocked.includes(permission));
-  assert.deepEqual(unblocked.sort(), EXPECTED_PERMISSIONS);
+  const unblockedPermissions = [...requestedPermissions].filter(
+    (permission) => !blockedPermissions.includes(permission),
+  );
+  assert.deepEqual(unblockedPermissions.sort(), EXPECTED_PERMISSIONS);
 });
 
 function getName(element: ManifestElement): string {

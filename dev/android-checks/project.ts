@@ -4,15 +4,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after } from 'node:test';
 
-import { ROOT_DIRECTORY } from '../stack/directories';
-
-export const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
+import { MOBILE_DIRECTORY } from '../stack/directories';
 
 /** Runs an installed command-line tool and returns its standard output. */
 export function runTool(
   command: string,
   commandArguments: string[],
-  { cwd = APP_DIRECTORY, serverUrl = 'https://hushblock.example' } = {},
+  { cwd = MOBILE_DIRECTORY, serverUrl = 'https://hushblock.example' } = {},
 ): string {
   return execFileSync(command, commandArguments, {
     cwd,

@@ -33,7 +33,7 @@ import { decideWindowAction, isTransientWindow, type WindowAction } from './wind
 
 const SETTINGS_ALLOWANCE_MS = 60_000;
 
-export interface FakeLockModuleOptions {
+interface FakeLockModuleOptions {
   clock: DeviceClock;
   httpTransport: AxiosAdapter;
   initialState?: Partial<FakeLockModuleState>;
@@ -43,7 +43,7 @@ function createCodedError(code: string, message: string): Error {
   return Object.assign(new Error(message), { code });
 }
 
-/** The Kotlin module in memory. The methods outside `LockModule` stand for Android's events. */
+/** The Kotlin module in memory. The methods outside `LockModule` simulate Android's events. */
 export class FakeLockModule implements LockModule {
   readonly store: StoreApi<FakeLockModuleState>;
   private readonly clock: DeviceClock;

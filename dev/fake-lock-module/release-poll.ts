@@ -1,20 +1,14 @@
-import {
-  acknowledgeReleases,
-  listPendingReleases,
-  syncLockSessions,
-  type SyncLockSessionsData,
-} from '@hushblock/api-client';
+import { acknowledgeReleases, listPendingReleases, syncLockSessions } from '@hushblock/api-client';
 import { type Client, createClient } from '@hushblock/api-client/client';
 import { type AxiosAdapter, isAxiosError } from 'axios';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { buildLockSessionRow } from './lock-session-row';
 import type { FakeLockModuleState, Lock } from './state';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-type LockSessionRow = SyncLockSessionsData['body']['sessions'][number];
-
-export interface PollContext {
+interface PollContext {
   store: StoreApi<FakeLockModuleState>;
   httpTransport: AxiosAdapter;
   releaseLock: (lockSessionId: string) => Promise<void>;
@@ -28,31 +22,6 @@ export async function runReleasePoll(context: PollContext): Promise<boolean> {
   const hasFetched = await runStep(context, applyReleases);
   // The second upload reports the end that a release has just caused.
   return hasUploaded && hasFetched && runStep(context, uploadEnd);
-}
-
-export function buildLockSessionRow({
-  request,
-  end,
-  interrupted,
-  clockChanged,
-}: Lock): LockSessionRow {
-  return {
-    id: request.lockSessionId,
-    deviceId: request.deviceId,
-    blockId: request.blockId,
-    startedAt: formatTimestamp(request.startedAtMs),
-    scheduledEndAt: request.scheduledEndAtMs ? formatTimestamp(request.scheduledEndAtMs) : null,
-    endedAt: end && formatTimestamp(end.endedAtMs),
-    endReason: end && end.endReason,
-    startMethod: request.startMethod,
-    endMethod: end && end.endMethod,
-    interrupted,
-    clockChanged,
-  };
-}
-
-function formatTimestamp(epochMs: number): string {
-  return new Date(epochMs).toISOString();
 }
 
 async function runStep(context: PollContext, step: PollStep): Promise<boolean> {
@@ -85,8 +54,9 @@ async function uploadLock(context: PollContext, client: Client, lock: Lock): Pro
   if (serializedRow === context.store.getState().lastSyncedRow) return;
 
   const { data } = await syncLockSessions({ client, body: { sessions: [row] } });
-  if (data.results[0]?.status !== 'deferred')
+  if (data.results[0]?.status !== 'deferred') {
     context.store.setState({ lastSyncedRow: serializedRow });
+  }
   if (data.removed) await context.releaseLock(row.id);
 }
 

@@ -4,24 +4,24 @@ import { createClient } from '@hushblock/api-client/client';
 import type { ServerCredentials } from '../../mobile/src/adapters/lock-module';
 import type { Unsubscribe } from '../../mobile/src/adapters/unsubscribe';
 import type { FakeLockModule } from './fake-lock-module';
-import { buildLockSessionRow } from './release-poll';
+import { buildLockSessionRow } from './lock-session-row';
 import { type FakeLockModuleState, getActiveLock } from './state';
 
 const RECONNECT_DELAY_MS = 2_000;
 
 /**
- * Does what the Kotlin module does unprompted while online: it holds the release stream during a
+ * Simulates the Kotlin module's background networking: it holds the release stream open during a
  * lock, and polls whenever the stream signals or the lock's uploaded fields change.
  */
 export function connectReleaseStream(lockModule: FakeLockModule): Unsubscribe {
   const pollReleases = (): void => void lockModule.pollReleases();
-  let connection = new AbortController();
+  let abortController = new AbortController();
 
   function restartStream(state: FakeLockModuleState): void {
-    connection.abort();
-    connection = new AbortController();
+    abortController.abort();
+    abortController = new AbortController();
     const credentials = getStreamCredentials(state);
-    if (credentials) void maintainConnection(credentials, connection.signal, pollReleases);
+    if (credentials) void maintainConnection(credentials, abortController.signal, pollReleases);
   }
 
   const unsubscribe = lockModule.store.subscribe((state, previous) => {
@@ -35,7 +35,7 @@ export function connectReleaseStream(lockModule: FakeLockModule): Unsubscribe {
 
   return () => {
     unsubscribe();
-    connection.abort();
+    abortController.abort();
   };
 }
 

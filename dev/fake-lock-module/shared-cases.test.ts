@@ -39,7 +39,7 @@ test.each(cases)('$name', async ({ steps, expected }) => {
     (error: { code: string }) => error.code,
   );
 
-  expect({ ...(await observePhone()), errorCode }).toMatchObject(expected);
+  expect({ ...(await readPhoneState()), errorCode }).toMatchObject(expected);
 });
 
 async function applySteps(steps: Step[]) {
@@ -90,7 +90,7 @@ function buildLockRequest(lockSessionId: string, scheduledEndMinute?: number): L
   };
 }
 
-async function observePhone() {
+async function readPhoneState() {
   const status = await lockModule.getLockStatus();
   return {
     lockSessionId: status?.lockSessionId ?? null,
