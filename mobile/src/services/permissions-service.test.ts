@@ -55,3 +55,14 @@ it.each([
     expect(stores.lockModule.getState().settingsScreen).toBe(expectedScreen);
   },
 );
+
+it('opens Settings during a lock started by QR, with NFC on and the camera denied', async () => {
+  const { app, blocks, controls, stores } = await launchMemberApp();
+  await app.services.reader.submitQrScan(blocks.library.payload);
+  controls.setDeviceState({ nfcState: 'enabled', cameraPermission: 'blocked' });
+  await app.returnToApp();
+
+  app.services.permissions.openSettings('appInfo');
+
+  expect(stores.lockModule.getState().settingsScreen).toBe('appInfo');
+});

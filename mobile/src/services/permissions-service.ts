@@ -1,5 +1,6 @@
 import type { SettingsScreen } from '../adapters/lock-module';
 import type { PermissionStatus } from '../adapters/permission';
+import { canUnlockByNfc } from '../domain/read-method';
 import { runInBackground } from './run-in-background';
 import type { ServiceContext } from './service-context';
 
@@ -29,7 +30,8 @@ export function createPermissionsService({ adapters, stores }: ServiceContext): 
 
   function canReadBlock(): boolean {
     const { nfcState, cameraPermission, isCameraUnavailable } = stores.device.getState();
-    return nfcState === 'enabled' || (cameraPermission === 'granted' && !isCameraUnavailable);
+    const canScan = cameraPermission === 'granted' && !isCameraUnavailable;
+    return canScan || canUnlockByNfc(nfcState, stores.lock.getState().activeLockSession);
   }
 
   function openSettings(screen: SettingsScreen): void {

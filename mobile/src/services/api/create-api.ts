@@ -38,9 +38,9 @@ export function createApi(client: Client, stores: Stores): Api {
 
   /** `accountId` stops a retry from sending one account's data with the next account's token. */
   function requireTokens(accountId: string | undefined): TokenPair {
-    const state = account.getState();
+    const { profile, isSignInExpired } = account.getState();
     const { tokens } = credentials.getState();
-    if (tokens && isSignedIn(state) && state.profile?.account.id === accountId) return tokens;
+    if (tokens && !isSignInExpired && profile?.account.id === accountId) return tokens;
     throw new RequestError('signInExpired', 'The account that made the request is not signed in');
   }
 

@@ -29,13 +29,16 @@ export async function ensureDeviceRegistered({
 }
 
 /** Gives the module the token with which it uploads its lock and fetches releases. */
-export function updateModuleCredentials({
+export async function updateModuleCredentials({
   adapters,
   config,
   stores,
 }: ServiceContext): Promise<void> {
   const registration = selectRegistration(stores);
-  return adapters.lockModule.setServerCredentials(
+  // If the app has lost its copy during a lock, the module's copy still delivers a release.
+  if (!registration && stores.lock.getState().activeLockSession) return;
+
+  await adapters.lockModule.setServerCredentials(
     registration && { serverUrl: config.serverUrl, deviceToken: registration.deviceToken },
   );
 }

@@ -11,13 +11,14 @@ export async function fetchProfile(options: AuthorisedOptions): Promise<Profile>
   return data;
 }
 
+/** Also restores a profile that storage lost, since the tokens are stored separately. */
 export async function refreshProfile({ api, stores }: ServiceContext): Promise<void> {
   const previousProfile = stores.account.getState().profile;
-  if (!previousProfile) return;
-
   const profile = await api.sendAsAccount(fetchProfile);
-  // A profile that changed during the request is newer than this response.
-  await stores.account.updateState((state) =>
-    state.profile === previousProfile ? { ...state, profile } : state,
-  );
+
+  await stores.account.updateState((state) => {
+    // A change of profile or a sign-out during the request is newer than this response.
+    const isStale = state.profile !== previousProfile || !stores.credentials.getState().tokens;
+    return isStale ? state : { ...state, profile };
+  });
 }
