@@ -22,7 +22,7 @@ export interface FakePhoneState {
   secureStorage?: StoredItems;
 }
 
-export interface FakeAdaptersOptions extends Pick<
+interface FakeAdaptersOptions extends Pick<
   Adapters,
   'createUuid' | 'httpTransport' | 'signInBrowser'
 > {

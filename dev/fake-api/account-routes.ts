@@ -6,9 +6,9 @@ import type {
   Profile,
 } from '@hushblock/api-client';
 
-import { findLatestMember, requireAccount } from './authentication';
-import { createMember } from './controls';
+import { requireAccount } from './authentication';
 import { FakeApiError, type FakeRequest, type FakeResponse, type RouteHandler } from './http';
+import { createMember, findLatestMember } from './members';
 import type { FakeApiState, FakeMember, FakeOrganisation } from './state';
 
 function toMembership({ id, role, exemptPackageLimit, organisation }: FakeMember): Membership {

@@ -1,4 +1,5 @@
 import { FakeApiError, type FakeRequest } from './http';
+import { findLatestMember } from './members';
 import type { FakeAccount, FakeApiState, FakeMember } from './state';
 
 function getBearerToken({ headers }: FakeRequest): string {
@@ -10,13 +11,6 @@ export function requireAccount(state: FakeApiState, request: FakeRequest): FakeA
   const authSession = state.authSessions.find(({ accessTokens }) => accessTokens.includes(token));
   if (!authSession) throw new FakeApiError(401, 'invalid_token');
   return authSession.account;
-}
-
-export function findLatestMember(
-  state: FakeApiState,
-  account: FakeAccount,
-): FakeMember | undefined {
-  return state.members.find((member) => member.account === account);
 }
 
 function requireLatestMember(state: FakeApiState, request: FakeRequest): FakeMember {
@@ -41,7 +35,7 @@ export function requireAdministrator(state: FakeApiState, request: FakeRequest):
 }
 
 /** Accepts a device token too, and a removed member. `deviceId` is null for an access token. */
-export function identifyPhone(
+export function authenticateDevice(
   state: FakeApiState,
   request: FakeRequest,
 ): { member: FakeMember; deviceId: string | null } {

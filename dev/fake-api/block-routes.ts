@@ -8,11 +8,8 @@ import type {
 
 import { requireAdministrator, requireMember } from './authentication';
 import { FakeApiError, type FakeRequest, type FakeResponse, type RouteHandler } from './http';
-import type { FakeApiState, FakeBlock, FakeMember } from './state';
-
-export function listMemberBlocks(state: FakeApiState, member: FakeMember): FakeBlock[] {
-  return state.blocks.filter(({ organisation }) => organisation === member.organisation);
-}
+import { listMemberBlocks } from './members';
+import type { FakeBlock } from './state';
 
 function toBlockCheck({ id, hmac8, label, defaultLockMinutes, schedules }: FakeBlock): BlockCheck {
   return { blockId: id, hmac8, label, defaultLockMinutes, schedules };

@@ -1,13 +1,13 @@
 import type { LockSessionUpload } from '@hushblock/api-client';
 
 import type { AuthorizationGrant } from '../../mobile/src/adapters/sign-in-browser';
+import { createMember, type MemberOverrides } from './members';
 import type { FakeAccount, FakeApiState, FakeBlock, FakeMember, FakeOrganisation } from './state';
 
-type MemberOverrides = Partial<Pick<FakeMember, 'role' | 'exemptPackageLimit'>>;
 type BlockOverrides = Partial<Pick<FakeBlock, 'schedules' | 'defaultLockMinutes'>>;
 
 /**
- * Stands for the panel and the hosted sign-in page. The returned records are live: a test can set
+ * Replaces the panel and the hosted sign-in page. The returned records are live: a test can set
  * `block.isRetired`, `block.hmac8` or `member.exemptPackageLimit` directly.
  */
 export interface FakeApiControls {
@@ -36,18 +36,6 @@ export interface FakeApiControls {
   revokeDeviceTokens: () => void;
 }
 
-export function createMember(
-  state: FakeApiState,
-  organisation: FakeOrganisation,
-  account: FakeAccount,
-  { role = 'member', exemptPackageLimit = 0 }: MemberOverrides = {},
-): FakeMember {
-  const id = state.createId();
-  const member = { id, account, organisation, role, exemptPackageLimit, removedAtMs: null };
-  state.members.unshift(member);
-  return member;
-}
-
 export function createControls(state: FakeApiState): FakeApiControls {
   return {
     addOrganisation(name, inviteCode) {
@@ -68,7 +56,8 @@ export function createControls(state: FakeApiState): FakeApiControls {
       email,
       deletionRequestedAt: null,
     }),
-    addMember: (...parameters) => createMember(state, ...parameters),
+    addMember: (organisation, account, overrides) =>
+      createMember(state, organisation, account, overrides),
     addBlock(organisation, label, { schedules = [], defaultLockMinutes = null } = {}) {
       const id = state.createId();
       const block: FakeBlock = {

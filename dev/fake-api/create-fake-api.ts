@@ -13,6 +13,7 @@ import {
   sendResponse,
 } from './http';
 import { LOCK_SESSION_ROUTES } from './lock-session-routes';
+import { RELEASE_ROUTES } from './release-routes';
 import { createState, type FakeApiState } from './state';
 
 const UUID_PATTERN = /[0-9a-f-]{36}/;
@@ -23,6 +24,7 @@ const ROUTES: Record<string, RouteHandler> = {
   ...ACCOUNT_ROUTES,
   ...BLOCK_ROUTES,
   ...LOCK_SESSION_ROUTES,
+  ...RELEASE_ROUTES,
 };
 
 export interface FakeApi extends FakeApiControls {

@@ -31,7 +31,7 @@ export const FAILING_FAULTS = [
 /** Faults that hold a message until `deliverDelayedMessages`. */
 export const REORDERING_FAULTS = ['repeatedRequest', 'delayedRequest', 'delayedResponse'] as const;
 
-export type NetworkFault = (typeof FAILING_FAULTS)[number] | (typeof REORDERING_FAULTS)[number];
+type NetworkFault = (typeof FAILING_FAULTS)[number] | (typeof REORDERING_FAULTS)[number];
 
 export interface FakeNetwork {
   httpTransport: AxiosAdapter;

@@ -3,7 +3,6 @@ export {
   createFakeNetwork,
   FAILING_FAULTS,
   type FakeNetwork,
-  type NetworkFault,
   REORDERING_FAULTS,
 } from './fake-network';
 export {

@@ -1,26 +1,20 @@
 import type {
   HistoryPage,
   LockSessionUpload,
-  PendingReleases,
-  ReleaseAcknowledgement,
   SyncErrorCode,
   SyncRequest,
   SyncResponse,
   SyncResult,
 } from '@hushblock/api-client';
 
-import { identifyPhone, rejectRemovedMember, requireMember } from './authentication';
-import { listMemberBlocks } from './block-routes';
+import { authenticateDevice, requireMember } from './authentication';
 import { FakeApiError, type FakeRequest, type FakeResponse, type RouteHandler } from './http';
-import type { FakeApiState, FakeLockSession, FakeMember } from './state';
+import { listMemberBlocks, listMemberLockSessions } from './members';
+import type { FakeApiState, FakeMember } from './state';
 
 const MAX_BATCH_SIZE = 100;
 const DEFAULT_PAGE_SIZE = 50;
 const UPLOAD_FIELD_COUNT = 11;
-
-function listMemberLockSessions(state: FakeApiState, member: FakeMember): FakeLockSession[] {
-  return [...state.lockSessionsById.values()].filter((stored) => stored.member === member);
-}
 
 function findUploadError(
   state: FakeApiState,
@@ -66,7 +60,7 @@ function saveUpload(
 
 export const LOCK_SESSION_ROUTES: Record<string, RouteHandler> = {
   'POST /sessions/sync': (state, request: FakeRequest<SyncRequest>): FakeResponse<SyncResponse> => {
-    const { member } = identifyPhone(state, request);
+    const { member } = authenticateDevice(state, request);
     const { sessions } = request.body;
     const hasOtherFields = sessions.some((row) => Object.keys(row).length !== UPLOAD_FIELD_COUNT);
     if (sessions.length === 0 || sessions.length > MAX_BATCH_SIZE || hasOtherFields) {
@@ -89,24 +83,5 @@ export const LOCK_SESSION_ROUTES: Record<string, RouteHandler> = {
     }));
     const nextCursor = endIndex < uploads.length ? (items.at(-1)?.id ?? null) : null;
     return { status: 200, body: { items, nextCursor } };
-  },
-
-  'GET /releases/pending': (state, request): FakeResponse<PendingReleases> => {
-    const phone = identifyPhone(state, request);
-    const deviceId = phone.deviceId ?? request.query.get('deviceId');
-    const releases = listMemberLockSessions(state, rejectRemovedMember(phone.member))
-      .filter(({ upload }) => !upload.endedAt && (!deviceId || upload.deviceId === deviceId))
-      .flatMap(({ release }) => release ?? []);
-    return { status: 200, body: { releases } };
-  },
-
-  'POST /releases/acknowledge': (state, request: FakeRequest<ReleaseAcknowledgement>) => {
-    const member = rejectRemovedMember(identifyPhone(state, request).member);
-    for (const stored of listMemberLockSessions(state, member)) {
-      if (stored.release && request.body.releaseIds.includes(stored.release.id)) {
-        stored.release = null;
-      }
-    }
-    return { status: 204 };
   },
 };

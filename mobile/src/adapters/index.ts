@@ -30,6 +30,7 @@ export interface Adapters {
 }
 
 export interface AppConfig {
+  /** Without a trailing slash. */
   serverUrl: string;
   appVersion: string;
   /** As administrators see it, for example `Android 15`. */

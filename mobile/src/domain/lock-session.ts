@@ -25,7 +25,7 @@ export interface EndedLockSession extends LockSessionFields, LockEnd {}
 
 export type LockSession = ActiveLockSession | EndedLockSession;
 
-export interface Deadline {
+interface Deadline {
   endAtMs: number;
   endReason: 'schedule' | 'timeout';
 }

@@ -4,7 +4,7 @@ import { findScheduledEnd } from './schedule';
 
 export type RejectionReason = 'unregisteredBlock' | 'blocksNotDownloaded' | 'wrongBlock';
 
-export type ReadDecision =
+type ReadDecision =
   | { action: 'start'; block: BlockCheck }
   | { action: 'end'; lockSessionId: string }
   | { action: 'confirmRelock' }

@@ -11,10 +11,9 @@ export interface DayTotal {
   totalMs: number;
 }
 
-export interface WeekSummary {
+interface WeekSummary {
   /** The entries that started in the week. */
   entries: HistoryEntry[];
-  lockCount: number;
   totalMs: number;
   /** Monday to Sunday. A lock across midnight counts towards both days. */
   days: DayTotal[];
@@ -42,10 +41,8 @@ export function summariseWeek(entries: HistoryEntry[], weekStartMs: number): Wee
   const overlappingEntries = entries.filter(
     ({ startedAtMs, endedAtMs }) => startedAtMs < weekEndMs && endedAtMs >= weekStartMs,
   );
-  const startedEntries = overlappingEntries.filter(({ startedAtMs }) => startedAtMs >= weekStartMs);
   return {
-    entries: startedEntries,
-    lockCount: startedEntries.length,
+    entries: overlappingEntries.filter(({ startedAtMs }) => startedAtMs >= weekStartMs),
     totalMs: sumLockedMs(overlappingEntries, weekStartMs, weekEndMs),
     days: Array.from({ length: daysInWeek }, (_, dayIndex) => {
       const dayStartMs = addDays(weekStartMs, dayIndex).getTime();

@@ -1,11 +1,6 @@
-import { createTestApp, type MemberTestApp } from '../../../dev/test-app/create-test-app';
-import {
-  flushPromises,
-  installFakeTimers,
-  launchLockedApp,
-  launchMemberApp,
-  launchTestApp,
-} from './testing/running-app';
+import { createTestApp } from '../../../dev/test-app/create-test-app';
+import { flushPromises, installFakeTimers } from './testing/fake-timers';
+import { launchLockedApp, launchMemberApp, launchTestApp } from './testing/launch-app';
 
 installFakeTimers();
 
@@ -39,19 +34,31 @@ describe('signIn', () => {
 
     expect(JSON.stringify(stores.storage.getState())).not.toMatch(/(access|refresh|device)-a{8}/);
   });
+});
 
-  it.each([
-    { memberName: 'member', expectedResult: 'signedIn' },
-    { memberName: 'otherMember', expectedResult: 'wrongAccount' },
-  ] as const)('keeps a lock and reports $expectedResult for $memberName', async (testCase) => {
-    const { api, app, setSignInAccount, ...members } = await launchLockedApp();
-    api.expireSignIns();
-    await app.returnToApp();
-    setSignInAccount(members[testCase.memberName].account);
+describe.each([
+  { memberName: 'member', expectedResult: 'signedIn' },
+  { memberName: 'otherMember', expectedResult: 'wrongAccount' },
+] as const)('signIn as $memberName during a lock', ({ memberName, expectedResult }) => {
+  async function launchWithExpiredSignIn() {
+    const lockedApp = await launchLockedApp();
+    lockedApp.api.expireSignIns();
+    await lockedApp.app.returnToApp();
+    lockedApp.setSignInAccount(lockedApp[memberName].account);
+    return lockedApp;
+  }
 
-    const result = await app.signIn();
+  it(`reports ${expectedResult}`, async () => {
+    const { app } = await launchWithExpiredSignIn();
 
-    expect(result).toBe(testCase.expectedResult);
+    expect(await app.signIn()).toBe(expectedResult);
+  });
+
+  it('keeps the lock', async () => {
+    const { app } = await launchWithExpiredSignIn();
+
+    await app.signIn();
+
     expect(app.isLocked).toBe(true);
   });
 });
@@ -75,6 +82,18 @@ describe('signOut', () => {
     expect(app.stage).toBe('welcome');
   });
 
+  it('is not undone by a profile response that arrives later', async () => {
+    const { app, network } = await launchMemberApp();
+    network.setFault('delayedResponse', 'GET /me');
+    await app.returnToApp();
+
+    await app.services.auth.signOut();
+    network.deliverDelayedMessages();
+    await flushPromises();
+
+    expect(app.stage).toBe('welcome');
+  });
+
   it('asks the server to revoke the tokens', async () => {
     const { app } = await launchMemberApp();
     const { credentials, installation } = app.services.stores;
@@ -94,64 +113,5 @@ describe('signOut', () => {
     await app.services.auth.signOut();
 
     expect(stores.lockModule.getState().credentials).toBeNull();
-  });
-});
-
-describe('after a deletion request', () => {
-  function findPersonalData({ account, exportState, member }: MemberTestApp) {
-    const phoneContents = JSON.stringify(exportState());
-    return [account.email, member.id, 'Library'].filter((text) => phoneContents.includes(text));
-  }
-
-  /** Has one uploaded and one queued lock session. */
-  async function launchAppAwaitingDeletion() {
-    const memberApp = await launchMemberApp();
-    const { app, blocks } = memberApp;
-    await app.completeLock(blocks.library.payload);
-    await app.services.auth.requestDeletion();
-    await app.setOnline(false);
-    await app.completeLock(blocks.library.payload);
-    return memberApp;
-  }
-
-  it("erases the phone's copy at sign-out", async () => {
-    const memberApp = await launchAppAwaitingDeletion();
-
-    await memberApp.app.services.auth.signOut();
-    await flushPromises();
-
-    expect(findPersonalData(memberApp)).toEqual([]);
-  });
-
-  it("erases the phone's copy when the server has deleted the account", async () => {
-    const memberApp = await launchAppAwaitingDeletion();
-    memberApp.api.expireSignIns();
-    memberApp.api.revokeDeviceTokens();
-
-    await memberApp.app.setOnline(true);
-
-    expect(findPersonalData(memberApp)).toEqual([]);
-  });
-
-  it('finishes an interrupted erasure at the next launch', async () => {
-    const memberApp = await launchAppAwaitingDeletion();
-    const { app } = memberApp;
-    app.services.stores.account.subscribe(app.process.killProcess);
-    void app.services.auth.signOut();
-    await flushPromises();
-
-    await app.restartApp();
-
-    expect(findPersonalData(memberApp)).toEqual([]);
-  });
-
-  it('keeps an active lock when the sign-in expires', async () => {
-    const { api, app } = await launchLockedApp();
-    await app.services.auth.requestDeletion();
-    api.expireSignIns();
-
-    await app.returnToApp();
-
-    expect(app).toMatchObject({ isLocked: true, stage: 'home' });
   });
 });

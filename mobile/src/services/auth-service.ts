@@ -1,15 +1,14 @@
 import {
   exchangeAuthorizationCode,
   getHealth,
-  requestDeletion as sendDeletionRequest,
   signOut as revokeTokens,
   type TokenPair,
 } from '@hushblock/api-client';
 
-import { getSignedOutAccount, updateProfile } from '../domain/account';
+import { getSignedOutAccount } from '../domain/account';
 import { getUploadingMemberId, type Profile } from '../domain/profile';
 import { tokenPairSchema } from '../schema/api-responses';
-import { deleteUnreadableValues } from '../store/stored-value';
+import { requestDeletion, runPendingErasure } from './account-deletion';
 import { createAuthorisedOptions } from './api/create-api';
 import { RequestError } from './api/request-error';
 import type { HistoryService } from './history-service';
@@ -30,11 +29,12 @@ export interface AuthService {
 }
 
 export function createAuthService(
-  { adapters, api, config, stores }: ServiceContext,
+  context: ServiceContext,
   lock: LockService,
   history: HistoryService,
 ): AuthService {
-  const { client } = api;
+  const { adapters, config, stores } = context;
+  const { client } = context.api;
   const { account, credentials } = stores;
 
   function isStoredAccount(profile: Profile): boolean {
@@ -80,18 +80,6 @@ export function createAuthService(
     return 'signedIn';
   }
 
-  async function runPendingErasure(): Promise<void> {
-    const { pendingErasure } = account.getState();
-    if (!pendingErasure) return;
-    await stores.lock.updateState((state) => ({
-      ...state,
-      queue: state.queue.filter(({ memberId }) => memberId !== pendingErasure.memberId),
-    }));
-    await history.eraseHistory();
-    await deleteUnreadableValues(adapters.storage);
-    await account.updateState((state) => ({ ...state, pendingErasure: null }));
-  }
-
   function signOut(): Promise<'signedOut' | 'locked'> {
     return lock.runWhileUnlocked<'signedOut'>(async () => {
       const { tokens } = credentials.getState();
@@ -101,25 +89,17 @@ export function createAuthService(
       await credentials.updateState(credentials.getInitialState);
       if (tokens) runInBackground(revokeSignIn(tokens));
       await account.updateState(getSignedOutAccount);
-      await runPendingErasure();
+      await runPendingErasure(context, history);
       return 'signedOut';
     });
-  }
-
-  async function requestDeletion(): Promise<void> {
-    const accountId = account.getState().profile?.account.id;
-    const { data } = await api.sendAsAccount((options) => sendDeletionRequest(options));
-    await account.updateState((state) =>
-      updateProfile(state, accountId, { deletionRequestedAt: data.requestedAt }),
-    );
   }
 
   async function completeDeletion(): Promise<void> {
     const { profile, isSignInExpired } = account.getState();
     // Processing the request deletes the account's tokens, which the phone sees as an expiry.
     if (isSignInExpired && profile?.deletionRequestedAt) await signOut();
-    await runPendingErasure();
+    await runPendingErasure(context, history);
   }
 
-  return { signIn, signOut, requestDeletion, completeDeletion };
+  return { signIn, signOut, requestDeletion: () => requestDeletion(context), completeDeletion };
 }

@@ -34,8 +34,7 @@ export interface Services {
 }
 
 /** Builds one app instance. Nothing runs until `app.startApp` is called. */
-export function createServices(adapters: Adapters, appConfig: AppConfig): Services {
-  const config = { ...appConfig, serverUrl: appConfig.serverUrl.replace(/\/+$/, '') };
+export function createServices(adapters: Adapters, config: AppConfig): Services {
   const stores = createStores(adapters);
   const api = createApi(createHttpClient(config.serverUrl, adapters.httpTransport), stores);
   const context = { adapters, config, stores, api };

@@ -1,6 +1,7 @@
 import { PACKAGE_NAMES } from '../../../dev/fake-lock-module';
 import { exceedsExemptPackageLimit } from '../domain/essential-apps';
-import { installFakeTimers, launchLockedApp, launchMemberApp } from './testing/running-app';
+import { installFakeTimers } from './testing/fake-timers';
+import { launchLockedApp, launchMemberApp } from './testing/launch-app';
 
 const FIRST_CHOICE = 'com.example.glucose';
 const SECOND_CHOICE = PACKAGE_NAMES.social;

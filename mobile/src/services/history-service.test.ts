@@ -1,13 +1,13 @@
 import { addPastLock, type PastLock } from '../../../dev/test-app/create-test-app';
 import {
-  captureWarnings,
   DAY_MS,
   HOUR_MS,
   installFakeTimers,
-  launchMemberApp,
   MINUTE_MS,
   START_TIME_MS,
-} from './testing/running-app';
+} from './testing/fake-timers';
+import { launchMemberApp } from './testing/launch-app';
+import { silenceWarnings } from './testing/silence-warnings';
 
 installFakeTimers();
 
@@ -41,7 +41,7 @@ describe('loading', () => {
   });
 
   it('reports a month that cannot be read', async () => {
-    captureWarnings();
+    silenceWarnings();
     const { adapters, app, history } = await launchWithHistory(100);
     jest.spyOn(adapters.storage, 'getItem').mockRejectedValue(new Error('Database is locked'));
 

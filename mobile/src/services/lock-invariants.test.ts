@@ -7,7 +7,8 @@ import {
   launchLockSystem,
   recoverSystem,
 } from './testing/lock-system';
-import { captureWarnings, installFakeTimers, START_TIME_MS } from './testing/running-app';
+import { installFakeTimers, START_TIME_MS } from './testing/fake-timers';
+import { silenceWarnings } from './testing/silence-warnings';
 
 const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 100);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
@@ -19,7 +20,7 @@ installFakeTimers();
 it(
   'keeps every lock session correct under any sequence of events and faults',
   async () => {
-    const warnings = captureWarnings();
+    const warnings = silenceWarnings();
     const sequences = fc.commands([LOCK_COMMAND], { maxCommands: MAX_COMMAND_COUNT, size: 'max' });
 
     const property = fc.asyncProperty(sequences, async (commands) => {

@@ -1,10 +1,6 @@
 import { createTestApp } from '../../../dev/test-app/create-test-app';
-import {
-  flushPromises,
-  installFakeTimers,
-  launchLockedApp,
-  launchTestApp,
-} from './testing/running-app';
+import { flushPromises, installFakeTimers } from './testing/fake-timers';
+import { launchLockedApp, launchTestApp } from './testing/launch-app';
 
 installFakeTimers();
 

@@ -1,11 +1,6 @@
 import { createTestApp } from '../../../dev/test-app/create-test-app';
-import {
-  flushPromises,
-  installFakeTimers,
-  launchLockedApp,
-  launchMemberApp,
-  launchTestApp,
-} from './testing/running-app';
+import { flushPromises, installFakeTimers } from './testing/fake-timers';
+import { launchLockedApp, launchMemberApp, launchTestApp } from './testing/launch-app';
 
 installFakeTimers();
 

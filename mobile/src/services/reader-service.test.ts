@@ -1,9 +1,5 @@
-import {
-  flushPromises,
-  installFakeTimers,
-  launchLockedApp,
-  launchMemberApp,
-} from './testing/running-app';
+import { flushPromises, installFakeTimers } from './testing/fake-timers';
+import { launchLockedApp, launchMemberApp } from './testing/launch-app';
 
 installFakeTimers();
 

@@ -1,5 +1,3 @@
-import { Mutex } from 'async-mutex';
-
 import type { HapticFeedback } from '../adapters/haptics';
 import type { ReadMethod } from '../adapters/lock-module';
 import type { Unsubscribe } from '../adapters/unsubscribe';
@@ -7,6 +5,7 @@ import type { BlockRead } from '../domain/block';
 import type { ReadResult } from '../domain/read-decision';
 import { parseBlockPayload } from '../schema/block-payload';
 import type { LockService } from './lock/lock-service';
+import { createNfcReaderMode } from './nfc-reader-mode';
 import { runInBackground } from './run-in-background';
 import type { ServiceContext } from './service-context';
 import type { SyncService } from './sync/sync-service';
@@ -20,7 +19,7 @@ const SUCCESS_FEEDBACK: Partial<Record<ReadResult, HapticFeedback>> = {
 };
 
 export interface ReaderService {
-  /** Begins a visit to Home. NFC is read during it while NFC is on and the app is in front. */
+  /** Reads NFC until `stopReader`. In that time, only the first foreign tag is reported. */
   startReader: () => void;
   stopReader: () => void;
   submitQrScan: (text: string) => Promise<void>;
@@ -30,15 +29,15 @@ export interface ReaderService {
 }
 
 export function createReaderService(
-  { adapters, stores }: ServiceContext,
+  context: ServiceContext,
   lock: LockService,
   sync: SyncService,
 ): ReaderService {
-  const { clock, haptics, nfcReader } = adapters;
+  const { adapters, stores } = context;
+  const { clock, haptics } = adapters;
   const listeners = new Set<(result: ReadResult) => void>();
-  const readerModeMutex = new Mutex();
-  let visit: { hasReportedForeignTag: boolean; unsubscribe: Unsubscribe } | null = null;
-  let isReaderModeOn = false;
+  const readerMode = createNfcReaderMode(context, handleNfcRead);
+  let hasReportedForeignTag = false;
   let lastNfcRead = { payloadKey: '', monotonicMs: 0 };
 
   function reportResult(result: ReadResult): void {
@@ -65,12 +64,10 @@ export function createReaderService(
   }
 
   function handleNfcRead(text: string | null): void {
-    // Writing a tag also delivers it as a read, and that must not start a lock.
-    if (!visit) return;
     const payload = parseBlockPayload(text);
     if (!payload) {
-      if (!visit.hasReportedForeignTag) reportResult('notLockBlock');
-      visit.hasReportedForeignTag = true;
+      if (!hasReportedForeignTag) reportResult('notLockBlock');
+      hasReportedForeignTag = true;
       return;
     }
     const payloadKey = `${payload.blockId}:${payload.hmac8}`;
@@ -79,31 +76,11 @@ export function createReaderService(
     void submitRead({ ...payload, method: 'nfc' });
   }
 
-  async function applyReaderMode(): Promise<void> {
-    const { nfcState, isForeground } = stores.device.getState();
-    const shouldRead = visit !== null && isForeground && nfcState === 'enabled';
-    if (shouldRead === isReaderModeOn) return;
-    isReaderModeOn = false;
-    await (shouldRead ? nfcReader.startReading(handleNfcRead) : nfcReader.stopReading());
-    isReaderModeOn = shouldRead;
-  }
-
-  function updateReaderMode(): void {
-    runInBackground(readerModeMutex.runExclusive(applyReaderMode));
-  }
-
   return {
-    startReader() {
-      visit ??= {
-        hasReportedForeignTag: false,
-        unsubscribe: stores.device.subscribe(updateReaderMode),
-      };
-      updateReaderMode();
-    },
+    startReader: readerMode.startReading,
     stopReader() {
-      visit?.unsubscribe();
-      visit = null;
-      updateReaderMode();
+      readerMode.stopReading();
+      hasReportedForeignTag = false;
     },
     async submitQrScan(text) {
       const payload = parseBlockPayload(text);

@@ -1,14 +1,11 @@
-import {
-  captureWarnings,
-  installFakeTimers,
-  launchLockedApp,
-  START_TIME_MS,
-} from './testing/running-app';
+import { installFakeTimers, START_TIME_MS } from './testing/fake-timers';
+import { launchLockedApp } from './testing/launch-app';
+import { silenceWarnings } from './testing/silence-warnings';
 
 const TRUNCATED_VALUE = '{"formatVersion":1,"val';
 
 installFakeTimers();
-beforeEach(() => void captureWarnings());
+beforeEach(() => void silenceWarnings());
 
 describe('when the stored account becomes unreadable during a lock', () => {
   async function restartOfflineWithoutAccount() {

@@ -1,5 +1,6 @@
 import { type FakeSticker, STICKERS } from '../../../dev/fake-adapters';
-import { flushPromises, installFakeTimers, launchMemberApp } from './testing/running-app';
+import { flushPromises, installFakeTimers } from './testing/fake-timers';
+import { launchMemberApp } from './testing/launch-app';
 
 installFakeTimers();
 

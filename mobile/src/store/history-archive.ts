@@ -10,7 +10,7 @@ export const MAX_ENTRIES_PER_MONTH = 800;
 const KEY_PREFIX = 'history.';
 
 /** One stored value per member and month. A month is `yyyy-MM` in UTC. */
-export interface HistoryArchive {
+interface HistoryArchive {
   /** Newest first. */
   listMonths: (memberId: string) => Promise<string[]>;
   readMonth: (memberId: string, month: string) => Promise<HistoryEntry[]>;

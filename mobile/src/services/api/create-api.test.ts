@@ -1,9 +1,5 @@
-import {
-  installFakeTimers,
-  launchLockedApp,
-  launchMemberApp,
-  MINUTE_MS,
-} from '../testing/running-app';
+import { installFakeTimers, MINUTE_MS } from '../testing/fake-timers';
+import { launchLockedApp, launchMemberApp } from '../testing/launch-app';
 
 installFakeTimers();
 

@@ -2,11 +2,10 @@ import {
   flushPromises,
   HOUR_MS,
   installFakeTimers,
-  launchLockedApp,
-  launchMemberApp,
   MINUTE_MS,
   START_TIME_MS,
-} from '../testing/running-app';
+} from '../testing/fake-timers';
+import { launchLockedApp, launchMemberApp } from '../testing/launch-app';
 
 installFakeTimers();
 

@@ -1,12 +1,6 @@
-import {
-  captureWarnings,
-  DAY_MS,
-  HOUR_MS,
-  installFakeTimers,
-  launchLockedApp,
-  launchMemberApp,
-  START_TIME_MS,
-} from '../testing/running-app';
+import { DAY_MS, HOUR_MS, installFakeTimers, START_TIME_MS } from '../testing/fake-timers';
+import { launchLockedApp, launchMemberApp } from '../testing/launch-app';
+import { silenceWarnings } from '../testing/silence-warnings';
 
 installFakeTimers();
 
@@ -65,7 +59,7 @@ describe('after process death', () => {
 });
 
 describe('with full storage', () => {
-  beforeEach(() => void captureWarnings());
+  beforeEach(() => void silenceWarnings());
 
   it('starts no lock and reports the failure', async () => {
     const { app, blocks, controls, lockModule } = await launchMemberApp();

@@ -1,4 +1,5 @@
-import { installFakeTimers, launchMemberApp } from '../testing/running-app';
+import { installFakeTimers } from '../testing/fake-timers';
+import { launchMemberApp } from '../testing/launch-app';
 
 installFakeTimers();
 

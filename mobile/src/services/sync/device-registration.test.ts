@@ -1,10 +1,6 @@
 import { createTestApp } from '../../../../dev/test-app/create-test-app';
-import {
-  installFakeTimers,
-  launchLockedApp,
-  launchTestApp,
-  MINUTE_MS,
-} from '../testing/running-app';
+import { installFakeTimers, MINUTE_MS } from '../testing/fake-timers';
+import { launchLockedApp, launchTestApp } from '../testing/launch-app';
 
 installFakeTimers();
 

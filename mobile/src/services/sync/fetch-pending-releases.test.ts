@@ -1,11 +1,7 @@
-import {
-  type AppDriver,
-  captureWarnings,
-  flushPromises,
-  installFakeTimers,
-  launchLockedApp,
-  MINUTE_MS,
-} from '../testing/running-app';
+import type { AppDriver } from '../testing/app-driver';
+import { flushPromises, installFakeTimers, MINUTE_MS } from '../testing/fake-timers';
+import { launchLockedApp } from '../testing/launch-app';
+import { silenceWarnings } from '../testing/silence-warnings';
 
 installFakeTimers();
 
@@ -41,7 +37,7 @@ it.each([
   { isStorageFull: false, expectedCount: 1 },
   { isStorageFull: true, expectedCount: 0 },
 ])('acknowledges only a persisted end (isStorageFull: $isStorageFull)', async (testCase) => {
-  captureWarnings();
+  silenceWarnings();
   const { app, controls } = await launchReleasedApp();
   controls.setDeviceState({ isStorageFull: testCase.isStorageFull });
 

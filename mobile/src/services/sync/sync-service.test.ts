@@ -1,16 +1,13 @@
 import { FAILING_FAULTS } from '../../../../dev/fake-api';
-import {
-  captureWarnings,
-  installFakeTimers,
-  launchMemberApp,
-  MINUTE_MS,
-} from '../testing/running-app';
+import { installFakeTimers, MINUTE_MS } from '../testing/fake-timers';
+import { launchMemberApp } from '../testing/launch-app';
+import { silenceWarnings } from '../testing/silence-warnings';
 
 installFakeTimers();
 
 describe.each(FAILING_FAULTS)('under the fault %s', (fault) => {
   async function lockUnderFault() {
-    captureWarnings();
+    silenceWarnings();
     const memberApp = await launchMemberApp();
     memberApp.network.setFault(fault);
     await memberApp.app.returnToApp();
@@ -18,12 +15,19 @@ describe.each(FAILING_FAULTS)('under the fault %s', (fault) => {
     return memberApp;
   }
 
-  it('keeps the lock and the sign-in', async () => {
+  it('keeps the lock', async () => {
     const { app } = await lockUnderFault();
 
     await jest.advanceTimersByTimeAsync(6 * MINUTE_MS);
 
     expect(app.isLocked).toBe(true);
+  });
+
+  it('stays signed in', async () => {
+    const { app } = await lockUnderFault();
+
+    await jest.advanceTimersByTimeAsync(6 * MINUTE_MS);
+
     expect(app.services.stores.account.getState().isSignInExpired).toBe(false);
   });
 

@@ -15,8 +15,8 @@ const TASK_NAMES = [
   'history',
 ] as const;
 
-export type SyncTaskName = (typeof TASK_NAMES)[number];
-export type SyncTasks = Record<SyncTaskName, () => Promise<void>>;
+type SyncTaskName = (typeof TASK_NAMES)[number];
+type SyncTasks = Record<SyncTaskName, () => Promise<void>>;
 
 /** Failures that the remaining tasks of the pass would meet too. */
 const PASS_ENDING_REASONS: FailureReason[] = ['network', 'rateLimited'];

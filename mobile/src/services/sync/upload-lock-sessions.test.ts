@@ -1,11 +1,5 @@
-import {
-  DAY_MS,
-  flushPromises,
-  installFakeTimers,
-  launchLockedApp,
-  launchMemberApp,
-  MINUTE_MS,
-} from '../testing/running-app';
+import { DAY_MS, flushPromises, installFakeTimers, MINUTE_MS } from '../testing/fake-timers';
+import { launchLockedApp, launchMemberApp } from '../testing/launch-app';
 
 installFakeTimers();
 

@@ -14,7 +14,7 @@ import type { ServiceContext } from '../service-context';
 
 const UPLOAD_BATCH_SIZE = 100;
 
-function formatTime(timeMs: number): string {
+function formatIsoTime(timeMs: number): string {
   return new Date(timeMs).toISOString();
 }
 
@@ -26,12 +26,12 @@ function toUpload(lockSession: LockSession): LockSessionUpload {
     id: lockSession.id,
     deviceId: lockSession.deviceId,
     blockId: lockSession.blockId,
-    startedAt: formatTime(lockSession.startedAtMs),
-    scheduledEndAt: scheduledEndAtMs === null ? null : formatTime(scheduledEndAtMs),
-    endedAt: end && formatTime(end.endedAtMs),
-    endReason: end && end.endReason,
+    startedAt: formatIsoTime(lockSession.startedAtMs),
+    scheduledEndAt: scheduledEndAtMs === null ? null : formatIsoTime(scheduledEndAtMs),
+    endedAt: end ? formatIsoTime(end.endedAtMs) : null,
+    endReason: end?.endReason ?? null,
     startMethod: lockSession.startMethod,
-    endMethod: end && end.endMethod,
+    endMethod: end?.endMethod ?? null,
     interrupted: lockSession.interrupted,
     clockChanged: lockSession.clockChanged,
   };

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { FAILING_FAULTS, REORDERING_FAULTS } from '../../../../dev/fake-api';
 import type { LockModel } from './lock-model';
 import { canWriteState, expectAgreement, type LockSystem } from './lock-system';
-import { flushPromises, MINUTE_MS } from './running-app';
+import { flushPromises, MINUTE_MS } from './fake-timers';
 
 type Step<Argument> = (model: LockModel, system: LockSystem, argument: Argument) => unknown;
 

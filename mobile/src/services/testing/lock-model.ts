@@ -1,9 +1,9 @@
 import type { FakeBlock } from '../../../../dev/fake-api';
 import type { LockEnd } from '../../adapters/lock-module';
 import type { ActiveLockSession } from '../../domain/lock-session';
-import { HOUR_MS, MINUTE_MS } from './running-app';
+import { HOUR_MS, MINUTE_MS } from './fake-timers';
 
-export interface ModelLockSession {
+interface ModelLockSession {
   id: string;
   memberId: string;
   block: FakeBlock;

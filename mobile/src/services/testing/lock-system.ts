@@ -3,7 +3,8 @@ import { getActiveLock } from '../../../../dev/fake-lock-module';
 import { createMemberTestApp } from '../../../../dev/test-app/create-test-app';
 import type { LockState } from '../../domain/lock-state';
 import { LockModel } from './lock-model';
-import { flushPromises, HOUR_MS, launchTestApp } from './running-app';
+import { flushPromises, HOUR_MS } from './fake-timers';
+import { launchTestApp } from './launch-app';
 
 export type LockSystem = Awaited<ReturnType<typeof launchLockSystem>>['system'];
 

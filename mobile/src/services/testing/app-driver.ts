@@ -1,9 +1,5 @@
 import type { FakeProcess } from '../../../../dev/fake-adapters';
-import {
-  createMemberTestApp,
-  type MemberOptions,
-  type TestApp,
-} from '../../../../dev/test-app/create-test-app';
+import type { TestApp } from '../../../../dev/test-app/create-test-app';
 import { getMemberId } from '../../domain/account';
 import { getAppStage } from '../../domain/app-stage';
 import { mergeEntries } from '../../domain/history';
@@ -11,31 +7,7 @@ import { filterByMember } from '../../domain/lock-session';
 import type { ReadResult } from '../../domain/read-decision';
 import { createServices, type Services } from '../create-services';
 import { NFC_REPEAT_WINDOW_MS } from '../reader-service';
-
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
-/** A Wednesday. London is on UTC in January. */
-export const START_TIME_MS = Date.parse('2027-01-13T09:00:00Z');
-
-/** Call it at the top of a test file. Time then starts at `START_TIME_MS` and moves only on request. */
-export function installFakeTimers() {
-  beforeEach(() => jest.useFakeTimers({ now: START_TIME_MS, doNotFake: ['setImmediate'] }));
-  afterEach(() => {
-    jest.clearAllTimers();
-    jest.restoreAllMocks();
-  });
-}
-
-export function captureWarnings() {
-  return jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-}
-
-/** Runs all the work that waits for no timer. */
-export function flushPromises() {
-  return new Promise<void>((resolve) => setImmediate(resolve));
-}
+import { flushPromises } from './fake-timers';
 
 /** Drives the real services on a fake phone, as the screens do. */
 export class AppDriver {
@@ -128,24 +100,4 @@ export class AppDriver {
   listRequests(route: string) {
     return this.testApp.network.requests.filter((request) => request.route === route);
   }
-}
-
-export async function launchTestApp<App extends TestApp>(testApp: App) {
-  const app = new AppDriver(testApp);
-  await app.launchApp();
-  testApp.network.requests.length = 0;
-  return { ...testApp, app };
-}
-
-export async function launchMemberApp(options?: MemberOptions) {
-  return launchTestApp(await createMemberTestApp(options));
-}
-
-/** Locked on the library block since `START_TIME_MS`. */
-export async function launchLockedApp(options?: MemberOptions) {
-  const memberApp = await launchMemberApp(options);
-  await memberApp.app.tapTag(memberApp.blocks.library.payload);
-  const lockSession = memberApp.app.lockState.activeLockSession;
-  if (!lockSession) throw new Error('Tapping the library block did not start a lock session');
-  return { ...memberApp, lockSessionId: lockSession.id };
 }
