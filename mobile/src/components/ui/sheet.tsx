@@ -7,6 +7,7 @@ import BottomSheet, {
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../config/theme';
@@ -25,6 +26,7 @@ interface SheetProps {
 export function Sheet({ onClose, children }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
@@ -38,6 +40,8 @@ export function Sheet({ onClose, children }: SheetProps): ReactElement {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
+          // Under reduced motion, a resize during the mount animation leaves the sheet half open.
+          animateOnMount={!isMotionReduced}
           enablePanDownToClose
           topInset={insets.top + spacing.xl}
           backdropComponent={SheetBackdrop}
