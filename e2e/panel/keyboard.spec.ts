@@ -12,6 +12,8 @@ async function activateByKeyboard(page: Page, target: Locator, key = 'Enter') {
   for (let pressCount = 0; pressCount < MAX_TAB_PRESS_COUNT; pressCount += 1) {
     if (await target.evaluate((element) => element === document.activeElement)) break;
     await page.keyboard.press('Tab');
+    // Mantine's focus trap corrects focus in a zero-delay timer, which must run before the next key.
+    await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   }
   await expect(target).toBeFocused();
   await page.keyboard.press(key);

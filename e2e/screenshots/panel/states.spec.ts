@@ -28,5 +28,6 @@ for (const state of [...PANEL_STATES, ...LIST_PAGE_PATHS.flatMap(buildQueryState
 test('navigation sheet', async ({ adminPage }) => {
   await adminPage.setViewportSize(PHONE_VIEWPORT);
   await clickButton(adminPage, 'More');
+  await adminPage.mouse.move(0, 0);
   await saveScreenshots(adminPage, 'panel/navigation-small');
 });

@@ -13,7 +13,7 @@
   }
 }
 
-@container (width >= 38rem) {
+@container (width >= 48rem) {
   .table td {
     height: 3.75rem;
   }
@@ -31,7 +31,7 @@
 }
 
 /* Each row becomes a card: heading and action first, then labelled values. */
-@container (width < 38rem) {
+@container (width < 48rem) {
   .table,
   .table tbody {
     display: block;

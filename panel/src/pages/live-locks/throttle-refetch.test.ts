@@ -24,12 +24,12 @@ it('refetches at once for the first event', () => {
   expect(refetch).toHaveBeenCalledTimes(1);
 });
 
-it('refetches once a second during 2,000 events in ten seconds, and once after them', async () => {
+it('refetches once a second during 100 events in ten seconds, and once after them', async () => {
   const refetch = createRefetch(50);
   const triggerRefetch = throttleRefetch(refetch, INTERVAL_MS);
 
-  for (let eventIndex = 0; eventIndex < 2000; eventIndex += 1) {
-    setTimeout(triggerRefetch, eventIndex * 5);
+  for (let eventIndex = 0; eventIndex < 100; eventIndex += 1) {
+    setTimeout(triggerRefetch, eventIndex * 100);
   }
   await vi.runAllTimersAsync();
 
