@@ -1,5 +1,6 @@
 """Field types that request schemas share. Users see the error messages beside the field."""
 
+import re
 import unicodedata
 from datetime import UTC, datetime
 from typing import Annotated
@@ -15,7 +16,7 @@ MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(3000, 1, 1, tzinfo=UTC)
 
 # Control characters, which include NUL, and unpaired surrogates.
-FORBIDDEN_UNICODE_CATEGORIES = {"Cc", "Cs"}
+FORBIDDEN_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f\ud800-\udfff]")
 IANA_TIMEZONES = available_timezones() - {"Factory", "localtime"}
 
 
@@ -24,7 +25,7 @@ def normalise_text(value: object) -> object:
     if not isinstance(value, str):
         return value
     text = unicodedata.normalize("NFC", " ".join(value.split()))
-    if any(unicodedata.category(character) in FORBIDDEN_UNICODE_CATEGORIES for character in text):
+    if FORBIDDEN_CHARACTER_PATTERN.search(text):
         raise ValueError("Remove the hidden control characters from this text.")
     return text
 

@@ -23,6 +23,7 @@ VARIANTS = {
     "trailing delimiters": CSV.replace("\n", ",\n"),
     "quoted cells": '"' + CSV.rstrip().replace(",", '","').replace("\n", '"\n"') + '"',
     "title": "Class list, autumn\nExported by;office@example.com\n\n" + CSV.replace(",", ";"),
+    "vertical bars": CSV.replace(",", "|"),
     "separator hint": "sep=;\n" + CSV.replace(",", ";"),
     "upper case": CSV.replace("Email,Class", "E-MAIL,CLASS").replace("zoe@ex", "ZOE@EX"),
     "decomposed accents": CSV.replace("ë", "e\u0308"),
@@ -62,8 +63,9 @@ def test_commas_in_semicolon_file_stay_in_their_cells():
     assert roster_file.table.headings == ["Nom, prénom", "Classe", "Courriel"]
 
 
-def test_finds_unknown_headings_below_title():
-    roster_file = parse_csv("Liste;;\nCourriel;Classe;Nom\nlea@example.com;6A;Roy, Léa")
+@pytest.mark.parametrize("title", ["Liste;;", '"Liste";"";""'])
+def test_finds_unknown_headings_below_title(title):
+    roster_file = parse_csv(f"{title}\nCourriel;Classe;Nom\nlea@example.com;6A;Roy, Léa")
 
     assert roster_file.table.headings == ["Courriel", "Classe", "Nom"]
 

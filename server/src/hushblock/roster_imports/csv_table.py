@@ -8,14 +8,22 @@ from itertools import islice
 from typing import NamedTuple
 
 import charset_normalizer
+import clevercsv
 
-from hushblock.roster_imports.errors import FileTooLargeError, UnreadableFileError
-from hushblock.roster_imports.layout import TableLayout, detect_table_layout
+from hushblock.roster_imports.errors import (
+    FileTooLargeError,
+    TableNotFoundError,
+    UnreadableFileError,
+)
 from hushblock.roster_imports.schemas import MAX_COLUMNS, CodePage
+from hushblock.roster_imports.table_start import find_table_start, has_email_address
 
 MAX_FILE_MEGABYTES = 5
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 MAX_ROWS = 50_000
+HEADER_SEARCH_ROWS = 50
+DIALECT_SAMPLE_LENGTH = 16_000
+DELIMITERS = [",", ";", "\t", "|"]
 
 
 class CsvRow(NamedTuple):
@@ -37,12 +45,11 @@ def read_csv_table(content: bytes, code_page: CodePage) -> CsvTable:
     if not text.strip():
         raise UnreadableFileError("This file is empty.")
 
-    lines = io.StringIO(text, newline=None).readlines()
-    layout = detect_table_layout(lines)
-    # Two rows more than the limit: the header, and one to detect that the limit is exceeded.
-    rows = list(islice(read_rows(lines, layout), MAX_ROWS + 2))
-
-    header_cells = rows.pop(0).cells if rows and layout.has_header else []
+    # Reading stops as soon as the table is known to exceed MAX_ROWS.
+    rows = list(islice(read_rows(text), HEADER_SEARCH_ROWS + MAX_ROWS + 1))
+    start_index = find_table_start([row.cells[:MAX_COLUMNS] for row in rows[:HEADER_SEARCH_ROWS]])
+    rows = rows[start_index:]
+    header_cells = [] if has_email_address(rows[0].cells) else rows.pop(0).cells
     if not rows:
         raise UnreadableFileError("This file has no rows below its headings.")
     if len(rows) > MAX_ROWS:
@@ -64,15 +71,18 @@ def decode_content(content: bytes, code_page: CodePage) -> tuple[str, str]:
     return str(match), match.encoding
 
 
-def read_rows(lines: Sequence[str], layout: TableLayout) -> Iterator[CsvRow]:
+def read_rows(text: str) -> Iterator[CsvRow]:
     """Yield the rows that are not empty."""
+    dialect = clevercsv.Detector().detect(text[:DIALECT_SAMPLE_LENGTH], DELIMITERS)
+    if dialect is None or not dialect.delimiter:
+        raise TableNotFoundError
+
+    lines = io.StringIO(text, newline=None)
     # Without `strict`, an unclosed quote would silently absorb the rows that follow it.
-    reader = csv.reader(
-        lines[layout.start_index :], delimiter=layout.delimiter, skipinitialspace=True, strict=True
-    )
-    row_number = layout.start_index
+    reader = csv.reader(lines, delimiter=dialect.delimiter, skipinitialspace=True, strict=True)
+    row_number = 0
     try:
-        for row_number, cells in enumerate(reader, layout.start_index + 1):
+        for row_number, cells in enumerate(reader, 1):
             if "".join(cells).strip():
                 yield CsvRow(row_number, cells)
     except csv.Error as error:

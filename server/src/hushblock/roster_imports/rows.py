@@ -1,5 +1,8 @@
 """Converts the rows of a table to people on rosters, with a problem for each invalid row."""
 
+from collections.abc import Callable
+from functools import cache
+
 from hushblock.fields import (
     MAX_EMAIL_LENGTH,
     MAX_LABEL_LENGTH,
@@ -12,17 +15,21 @@ from hushblock.roster_imports.schemas import ColumnMapping, RosterImportRow
 
 
 def parse_rows(table: CsvTable, mapping: ColumnMapping) -> list[RosterImportRow]:
-    return [parse_row(row, mapping, len(table.headings)) for row in table.rows]
+    # Email validation is the slowest step, and an address recurs once for each of its rosters.
+    email_parser = cache(parse_email)
+    return [parse_row(row, mapping, len(table.headings), email_parser) for row in table.rows]
 
 
-def parse_row(row: CsvRow, mapping: ColumnMapping, column_count: int) -> RosterImportRow:
+def parse_row(
+    row: CsvRow, mapping: ColumnMapping, column_count: int, email_parser: Callable[[str], str]
+) -> RosterImportRow:
     email = get_cell(row, mapping.email_column)
     roster_name = get_cell(row, mapping.roster_column)
     name = f"{get_cell(row, mapping.name_column)} {get_cell(row, mapping.last_name_column)}".strip()
     problem = None
     try:
         validate_cell_count(row, column_count)
-        email = parse_email(email)
+        email = email_parser(email)
         roster_name = parse_roster_name(roster_name)
         name = parse_text(name, "name", MAX_NAME_LENGTH)
     except ValueError as error:
