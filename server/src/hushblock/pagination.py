@@ -1,13 +1,12 @@
 """Numbered pages for the panel's lists."""
 
-from typing import Any
-
 from pydantic import Field
-from sqlalchemy import Select, func
+from sqlalchemy import func
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.schemas import RequestSchema
+from hushblock.sql_types import AnySelect
 
 DEFAULT_PAGE_SIZE = 25
 MAX_PAGE_SIZE = 200
@@ -23,6 +22,6 @@ class PageQuery(RequestSchema):
         return (self.page - 1) * self.page_size
 
 
-async def count_rows(db_session: AsyncSession, statement: Select[*tuple[Any, ...]]) -> int:
+async def count_rows(db_session: AsyncSession, statement: AnySelect) -> int:
     count_statement = select(func.count()).select_from(statement.order_by(None).subquery())
     return (await db_session.exec(count_statement)).one()

@@ -1,5 +1,6 @@
 """Restricts queries to the caller's organisation."""
 
+from collections.abc import Sequence
 from typing import TypeVar
 from uuid import UUID
 
@@ -39,3 +40,14 @@ async def get_in_organisation(
     if record is None:
         raise NotFoundError
     return record
+
+
+async def get_all_in_organisation(
+    db_session: AsyncSession, caller: Caller, model: type[RecordT], record_ids: set[UUID]
+) -> Sequence[RecordT]:
+    """Raise `NotFoundError` if any of `record_ids` is unknown or in another organisation."""
+    statement = select_in_organisation(caller, model).where(col(model.id).in_(record_ids))
+    records = (await db_session.exec(statement)).all()
+    if len(records) != len(record_ids):
+        raise NotFoundError
+    return records

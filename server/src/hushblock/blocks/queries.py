@@ -24,9 +24,11 @@ async def list_blocks(
         .group_by(col(LockSession.block_id))
         .subquery()
     )
-    count_schedules = select(func.count()).where(Schedule.block_id == Block.id).scalar_subquery()
+    block_schedule_count = (
+        select(func.count()).where(Schedule.block_id == Block.id).scalar_subquery()
+    )
     statement = (
-        select(Block, func.coalesce(active_locks.c.lock_count, 0), count_schedules)
+        select(Block, func.coalesce(active_locks.c.lock_count, 0), block_schedule_count)
         .outerjoin(active_locks, active_locks.c.block_id == Block.id)
         .where(is_in_organisation(caller, Block))
     )

@@ -7,8 +7,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.auth.models import Account
 from hushblock.context import AppContext
+from hushblock.deletion.accounts import try_delete_account
 from hushblock.deletion.models import DeletionRequest, DeletionStatus
-from hushblock.deletion.service import try_delete_account
 from hushblock.jobs.runner import Job
 from hushblock.mail.service import MailDeliveryError, send_mail
 

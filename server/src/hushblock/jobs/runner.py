@@ -32,8 +32,8 @@ async def run_job(job: Job, context: AppContext) -> None:
     now = context.clock()
     interval_start = now - (now - EPOCH) % job.interval
     async with context.session_factory.begin() as db_session:
-        acquire_lock = select(func.pg_try_advisory_xact_lock(func.hashtext(job.name)))
-        if not await db_session.scalar(acquire_lock):
+        lock_statement = select(func.pg_try_advisory_xact_lock(func.hashtext(job.name)))
+        if not await db_session.scalar(lock_statement):
             return
         last_run = await db_session.get(JobRun, job.name)
         if last_run and last_run.started_at >= interval_start:

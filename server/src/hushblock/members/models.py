@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
-from sqlmodel import Field
+from sqlmodel import Field, col
 
 from hushblock.fields import MAX_NAME_LENGTH
 from hushblock.tables import OrganisationRecord, create_enum_type
@@ -42,3 +42,6 @@ class Member(OrganisationRecord, table=True):
     exempt_package_limit: int = 0
     joined_at: datetime
     removed_at: datetime | None = None
+
+
+IS_NOT_REMOVED = col(Member.removed_at).is_(None)

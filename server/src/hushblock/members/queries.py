@@ -4,13 +4,10 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.auth.caller import Caller
-from hushblock.deletion.models import DeletionRequest
 from hushblock.devices.models import Device
 from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
-from hushblock.members.models import Member
+from hushblock.members.models import IS_NOT_REMOVED, Member
 from hushblock.members.schemas import (
-    MemberDeletionRequest,
-    MemberDeletionRequestPage,
     MemberDevice,
     MemberPage,
     MemberPublic,
@@ -18,16 +15,15 @@ from hushblock.members.schemas import (
     MemberStatus,
 )
 from hushblock.members.search import build_search_filter, fold_text
-from hushblock.pagination import PageQuery, count_rows
+from hushblock.pagination import count_rows
 from hushblock.rosters.unsupported_phones import has_no_supported_phone
 from hushblock.scoping import is_in_organisation, select_in_organisation
 
 
 async def list_members(db_session: AsyncSession, caller: Caller, query: MemberQuery) -> MemberPage:
-    is_active = col(Member.removed_at).is_(None)
     statement = (
         select_in_organisation(caller, Member)
-        .where(is_active if query.status == MemberStatus.ACTIVE else ~is_active)
+        .where(IS_NOT_REMOVED if query.status == MemberStatus.ACTIVE else ~IS_NOT_REMOVED)
         .where(build_search_filter(col(Member.display_name) + " " + Member.email, query.search))
         .order_by(fold_text(col(Member.display_name)), Member.email)
     )
@@ -59,7 +55,7 @@ async def load_member_details(
         .where(col(Member.id).in_([member.id for member in members]))
         .order_by(col(Device.last_seen_at))
     )
-    # A member has one row for each device, and the last row wins.
+    # A member has one row for each device. The row with the latest contact overwrites the others.
     details_by_id = {
         member.id: MemberPublic(
             **member.model_dump(),
@@ -70,20 +66,3 @@ async def load_member_details(
         for member, device, is_locked, no_supported_phone in rows
     }
     return [details_by_id[member.id] for member in members if member.id in details_by_id]
-
-
-async def list_deletion_requests(
-    db_session: AsyncSession, caller: Caller, query: PageQuery
-) -> MemberDeletionRequestPage:
-    statement = (
-        select(DeletionRequest, Member.display_name)
-        .outerjoin(Member, col(Member.id) == DeletionRequest.member_id)
-        .where(DeletionRequest.organisation_id == caller.organisation_id)
-        .order_by(col(DeletionRequest.requested_at).desc(), col(DeletionRequest.id))
-    )
-    rows = await db_session.exec(statement.offset(query.offset).limit(query.page_size))
-    items = [
-        MemberDeletionRequest(**request.model_dump(), display_name=display_name)
-        for request, display_name in rows
-    ]
-    return MemberDeletionRequestPage(items=items, total=await count_rows(db_session, statement))

@@ -7,14 +7,7 @@ from fastapi import APIRouter, Query
 from hushblock.auth.dependencies import AdminCaller
 from hushblock.dependencies import DbSession, Now
 from hushblock.members import queries, service
-from hushblock.members.schemas import (
-    MemberDeletionRequestPage,
-    MemberPage,
-    MemberPublic,
-    MemberQuery,
-    MemberUpdate,
-)
-from hushblock.pagination import PageQuery
+from hushblock.members.schemas import MemberPage, MemberPublic, MemberQuery, MemberUpdate
 
 router = APIRouter(tags=["members"])
 
@@ -49,11 +42,3 @@ async def restore_member(
     db_session: DbSession, caller: AdminCaller, member_id: UUID, now: Now
 ) -> None:
     await service.restore_member(db_session, caller, member_id, now)
-
-
-@router.get("/admin/deletion-requests")
-async def list_deletion_requests(
-    db_session: DbSession, caller: AdminCaller, query: Annotated[PageQuery, Query()]
-) -> MemberDeletionRequestPage:
-    """List the members' deletion requests, newest first."""
-    return await queries.list_deletion_requests(db_session, caller, query)

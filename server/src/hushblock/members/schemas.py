@@ -4,7 +4,6 @@ from uuid import UUID
 
 from pydantic import Field
 
-from hushblock.deletion.models import DeletionStatus
 from hushblock.members.models import MAX_EXEMPT_PACKAGE_LIMIT, MemberRole
 from hushblock.members.search import SearchText
 from hushblock.pagination import PageQuery
@@ -51,19 +50,4 @@ class MemberPublic(ResponseSchema):
 
 class MemberPage(ResponseSchema):
     items: list[MemberPublic]
-    total: int
-
-
-class MemberDeletionRequest(ResponseSchema):
-    """`displayName` is null once the request is done."""
-
-    id: UUID
-    display_name: str | None
-    status: DeletionStatus
-    requested_at: datetime
-    completed_at: datetime | None
-
-
-class MemberDeletionRequestPage(ResponseSchema):
-    items: list[MemberDeletionRequest]
     total: int

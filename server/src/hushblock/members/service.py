@@ -9,9 +9,9 @@ from hushblock.audit.models import AuditAction
 from hushblock.audit.schemas import AuditDetails
 from hushblock.audit.service import record_audit_entry
 from hushblock.auth.caller import Caller
-from hushblock.deletion.service import has_other_administrator
 from hushblock.errors import ApiError
 from hushblock.events.publisher import publish_live_locks_change
+from hushblock.members.administrators import LastAdministratorError, is_last_administrator
 from hushblock.members.models import Member, MemberRole
 from hushblock.members.schemas import MemberUpdate
 from hushblock.organisations.service import get_organisation
@@ -40,7 +40,7 @@ async def remove_member(
     member = await get_member_for_update(db_session, caller, member_id)
     if member.removed_at is not None:
         return
-    await reject_last_admin(db_session, caller, member)
+    await reject_last_administrator(db_session, member)
     member.removed_at = now
     await delete_staff_assignments(db_session, member)
     await release_removed_member(db_session, member)
@@ -84,7 +84,7 @@ async def change_role(
 ) -> None:
     if role == member.role:
         return
-    await reject_last_admin(db_session, caller, member)
+    await reject_last_administrator(db_session, member)
     if role == MemberRole.MEMBER:
         await delete_staff_assignments(db_session, member)
     record_audit_entry(
@@ -114,11 +114,9 @@ def change_exempt_package_limit(
     member.exempt_package_limit = limit
 
 
-async def reject_last_admin(db_session: AsyncSession, caller: Caller, member: Member) -> None:
-    if member.role == MemberRole.ADMIN and not await has_other_administrator(db_session, member):
-        raise ApiError(
-            HTTPStatus.CONFLICT,
-            "last_administrator",
+async def reject_last_administrator(db_session: AsyncSession, member: Member) -> None:
+    if await is_last_administrator(db_session, member):
+        raise LastAdministratorError(
             f"{member.display_name} is the only administrator. "
-            "Make someone else an administrator first.",
+            "Make someone else an administrator first."
         )

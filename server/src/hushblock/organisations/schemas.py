@@ -7,6 +7,8 @@ from hushblock.fields import Name, Timezone
 from hushblock.organisations.models import MAX_RETENTION_MONTHS, OrganisationType
 from hushblock.schemas import RequestSchema, ResponseSchema
 
+RetentionMonths = Annotated[int, Field(ge=1, le=MAX_RETENTION_MONTHS, strict=True)]
+
 
 class OrganisationCreate(RequestSchema):
     name: Name
@@ -20,9 +22,7 @@ class OrganisationUpdate(RequestSchema):
     name: Name | None = None
     type: OrganisationType | None = None
     timezone: Timezone | None = None
-    retention_months: Annotated[int, Field(ge=1, le=MAX_RETENTION_MONTHS, strict=True)] | None = (
-        None
-    )
+    retention_months: RetentionMonths | None = None
 
 
 class OrganisationSummary(ResponseSchema):

@@ -17,8 +17,12 @@ from hushblock.sorting import get_natural_sort_key
 async def list_rosters(
     db_session: AsyncSession, caller: Caller, *conditions: ColumnElement[bool]
 ) -> list[RosterPublic]:
-    count_entries = select(func.count()).where(RosterEntry.roster_id == Roster.id).scalar_subquery()
-    statement = select(Roster, count_entries).where(is_in_organisation(caller, Roster), *conditions)
+    roster_entry_count = (
+        select(func.count()).where(RosterEntry.roster_id == Roster.id).scalar_subquery()
+    )
+    statement = select(Roster, roster_entry_count).where(
+        is_in_organisation(caller, Roster), *conditions
+    )
     rows = (await db_session.exec(statement)).all()
     staff_by_roster_id = await load_staff(db_session, [roster.id for roster, _ in rows])
     rosters = [

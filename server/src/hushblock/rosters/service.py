@@ -37,7 +37,8 @@ async def rename_roster(
 ) -> None:
     roster = await get_roster_for_update(db_session, caller, roster_id)
     roster_ids = await get_roster_ids_by_key(db_session, caller)
-    if roster_ids.get(get_roster_key(name), roster.id) != roster.id:
+    existing_id = roster_ids.get(get_roster_key(name))
+    if existing_id is not None and existing_id != roster.id:
         raise DuplicateRosterNameError(name)
     roster.name = name
 

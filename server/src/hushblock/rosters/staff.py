@@ -5,22 +5,19 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.auth.caller import Caller
-from hushblock.errors import InvalidFieldsError, NotFoundError
+from hushblock.errors import InvalidFieldsError
 from hushblock.events.publisher import publish_live_locks_change
 from hushblock.members.models import Member, MemberRole
 from hushblock.rosters.models import RosterStaff
 from hushblock.rosters.service import get_roster_for_update
-from hushblock.scoping import select_in_organisation
+from hushblock.scoping import get_all_in_organisation
 
 
 async def set_roster_staff(
     db_session: AsyncSession, caller: Caller, roster_id: UUID, member_ids: set[UUID]
 ) -> None:
     roster = await get_roster_for_update(db_session, caller, roster_id)
-    statement = select_in_organisation(caller, Member).where(col(Member.id).in_(member_ids))
-    members = (await db_session.exec(statement)).all()
-    if len(members) != len(member_ids):
-        raise NotFoundError
+    members = await get_all_in_organisation(db_session, caller, Member, member_ids)
     for member in members:
         validate_staff_member(member)
 

@@ -1,9 +1,8 @@
 from collections.abc import Sequence
 from http import HTTPStatus
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, insert
+from sqlalchemy import delete, func, insert
 from sqlalchemy import select as select_columns
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -12,13 +11,14 @@ from hushblock.auth.caller import Caller
 from hushblock.blocks.checks import invalidate_block_checks
 from hushblock.blocks.models import Block
 from hushblock.blocks.service import get_active_block, reject_retired_block
-from hushblock.errors import ApiError, NotFoundError
+from hushblock.errors import ApiError
 from hushblock.organisations.models import Organisation
 from hushblock.organisations.service import get_organisation
 from hushblock.schedules.models import Schedule
 from hushblock.schedules.rules import validate_schedule
 from hushblock.schedules.schemas import ScheduleInput, SchedulePublic
-from hushblock.scoping import get_in_organisation, select_in_organisation
+from hushblock.scoping import get_all_in_organisation, get_in_organisation, select_in_organisation
+from hushblock.sql_types import AnySelect
 
 MAX_SCHEDULES_PER_BLOCK = 100
 
@@ -79,10 +79,11 @@ async def copy_schedules(
             HTTPStatus.CONFLICT, "no_schedules", f"{source.label} has no schedules to copy."
         )
     target_ids = set(target_block_ids) - {source.id}
-    await validate_copy_targets(db_session, caller, target_ids)
+    for target in await get_all_in_organisation(db_session, caller, Block, target_ids):
+        reject_retired_block(target)
 
     await db_session.exec(delete(Schedule).where(col(Schedule.block_id).in_(target_ids)))
-    copies: Select[*tuple[Any, ...]] = (
+    copies: AnySelect = (
         select_columns(
             func.gen_random_uuid().label("id"),
             col(Block.id).label("block_id"),
@@ -95,17 +96,6 @@ async def copy_schedules(
         .where(col(Schedule.block_id) == source.id)
     )
     await db_session.exec(insert(Schedule).from_select(copies.selected_columns.keys(), copies))
-
-
-async def validate_copy_targets(
-    db_session: AsyncSession, caller: Caller, block_ids: set[UUID]
-) -> None:
-    statement = select_in_organisation(caller, Block).where(col(Block.id).in_(block_ids))
-    blocks = (await db_session.exec(statement)).all()
-    if len(blocks) != len(block_ids):
-        raise NotFoundError
-    for block in blocks:
-        reject_retired_block(block)
 
 
 async def load_block_schedules(

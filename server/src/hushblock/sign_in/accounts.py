@@ -49,7 +49,10 @@ async def create_account(
 async def reset_password(
     db_session: AsyncSession, verification_token: str, password: str, now: datetime
 ) -> Account:
-    """Also signs the account out everywhere, in case someone else knew the old password."""
+    """Also deletes the account's auth sessions, in case someone else knew the old password.
+
+    Device tokens stay valid, so that a locked phone can still be released.
+    """
     password_hash = await hash_password(password)
     email = await redeem_verification_token(db_session, verification_token, now)
     account = await find_account(db_session, email)

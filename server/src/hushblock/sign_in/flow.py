@@ -1,4 +1,4 @@
-"""What every step of one sign-in shares: who asked for it, and where it ends."""
+"""The state that the steps of one sign-in share, and the redirect that completes it."""
 
 import logging
 from collections.abc import AsyncIterator
@@ -31,7 +31,7 @@ from hushblock.sign_in.pages import render_page
 
 logger = logging.getLogger(__name__)
 
-# A whole school shares one address, and one sign-in counts twice.
+# A whole school shares one IP address, and one sign-in counts twice.
 IP_ADDRESS_LIMIT = RateLimit("sign_in_ip", max_attempts=10_000, window=timedelta(minutes=15))
 
 
