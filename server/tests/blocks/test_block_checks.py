@@ -55,13 +55,10 @@ async def test_current_etag_gets_304(member_client, block, template):
     assert (response.status_code, response.headers["ETag"]) == (304, etag)
 
 
-async def test_304_reads_only_caller_and_organisation(member_client, block, sql_statements):
+async def test_304_reads_only_caller_and_organisation(member_client, block, count_queries):
     etag = await get_etag(member_client)
-    sql_statements.clear()
 
-    await revalidate_checks(member_client, etag)
-
-    assert len(sql_statements) == 2
+    assert await count_queries(revalidate_checks(member_client, etag)) == 2
 
 
 @pytest.mark.parametrize(

@@ -10,7 +10,7 @@ from tests.support.database import TABLE_NAMES
 from tests.support.personal_data import create_records_about_member, find_tables_containing
 from tests.support.responses import get_error
 
-IMPERSONAL_TABLES = {"block", "job_run", "organisation", "roster", "schedule"}
+TABLES_WITHOUT_PERSONAL_DATA = {"block", "job_run", "organisation", "roster", "schedule"}
 
 
 @pytest.fixture
@@ -36,16 +36,24 @@ async def personal_values(factory, sign_in_page, organisation, other_organisatio
     return [member.email, email_hash, member.display_name, member.id, member.account_id, device.id]
 
 
+async def test_personal_values_occur_in_every_table_with_personal_data(
+    member_client, context, personal_values
+):
+    """A new table fails this until the fixture fills it or it is declared to hold no such data."""
+    await member_client.post("/deletion")
+
+    table_names = await find_tables_containing(context, personal_values)
+
+    assert table_names == set(TABLE_NAMES) - TABLES_WITHOUT_PERSONAL_DATA
+
+
 async def test_deletion_leaves_nothing_about_the_person_in_any_table(
     member_client, run_deletion_job, context, personal_values
 ):
     await member_client.post("/deletion")
-    tables_before = await find_tables_containing(context, personal_values)
 
     await run_deletion_job()
 
-    # A new table fails here until `personal_values` fills it or it is listed as impersonal.
-    assert tables_before == set(TABLE_NAMES) - IMPERSONAL_TABLES
     assert await find_tables_containing(context, personal_values) == set()
 
 
@@ -79,16 +87,26 @@ async def test_deleted_members_device_gets_401_not_member_removed(
     assert get_error(await device_client.get("/releases/pending")) == (401, "invalid_token")
 
 
-async def test_deletion_waits_until_the_lock_has_ended(
+async def test_deletion_waits_while_a_lock_is_active(
+    member_client, run_deletion_job, factory, device, block
+):
+    await factory.create_lock_session(device, block)
+
+    await member_client.post("/deletion")
+
+    assert await run_deletion_job() == "received"
+
+
+async def test_waiting_deletion_is_done_once_the_lock_has_ended(
     member_client, run_deletion_job, factory, device, block, clock
 ):
     lock_session = await factory.create_lock_session(device, block)
     await member_client.post("/deletion")
+    await run_deletion_job()
 
-    status_while_locked = await run_deletion_job()
     await factory.update_record(lock_session, ended_at=clock.now, end_reason="tap")
 
-    assert (status_while_locked, await run_deletion_job()) == ("received", "done")
+    assert await run_deletion_job() == "done"
 
 
 async def test_deletion_is_retried_after_an_smtp_outage(account_client, run_deletion_job, inbox):

@@ -32,7 +32,7 @@ async def test_last_administrator_of_other_members_is_refused(admin_client, memb
     assert get_error(response) == (409, "last_administrator")
 
 
-async def test_administrator_who_is_being_deleted_is_no_successor(
+async def test_administrator_awaiting_deletion_does_not_count_as_another(
     admin_client, create_member_client, factory, organisation, member
 ):
     second_admin = await factory.create_member(organisation, role="admin")
@@ -42,3 +42,15 @@ async def test_administrator_who_is_being_deleted_is_no_successor(
     response = await admin_client.post("/deletion")
 
     assert get_error(response) == (409, "last_administrator")
+
+
+async def test_removed_administrator_is_never_the_last_one(
+    admin_client, removed_member_client, removed_member, factory, organisation
+):
+    await factory.update_record(removed_member, role="admin")
+    (await admin_client.post("/deletion")).raise_for_status()
+    await factory.create_member(organisation)
+
+    response = await removed_member_client.post("/deletion")
+
+    assert response.json() == FIRST_RECEIPT

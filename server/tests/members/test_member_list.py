@@ -63,15 +63,11 @@ async def test_shows_who_is_locked(admin_client, factory, device, block):
 
 
 async def test_query_count_does_not_grow_with_members(
-    admin_client, factory, organisation, sql_statements
+    admin_client, factory, organisation, count_queries
 ):
-    sql_statements.clear()
-    await list_members(admin_client)
-    expected_count = len(sql_statements)
+    expected_count = await count_queries(list_members(admin_client))
+
     for _ in range(5):
         await factory.create_device(await factory.create_member(organisation))
-    sql_statements.clear()
 
-    await list_members(admin_client)
-
-    assert len(sql_statements) == expected_count
+    assert await count_queries(list_members(admin_client)) == expected_count

@@ -5,6 +5,7 @@ import pytest
 from hushblock.audit.models import AuditEntry
 from hushblock.lock_sessions.models import LockSession
 from hushblock.organisations.jobs import enforce_retention
+from hushblock.releases.models import BulkRelease
 from tests.support.clock import NOW
 
 THIRTEEN_MONTHS_AGO = datetime(2025, 12, 4, 9, 0, tzinfo=UTC)
@@ -40,6 +41,17 @@ async def test_audit_entries_are_kept_for_thirteen_months(
     await run_job_function(enforce_retention)
 
     assert len(await factory.list_records(AuditEntry)) == expected_count
+
+
+@pytest.mark.parametrize(("issued_at", "expected_count"), RETENTION_CASES)
+async def test_bulk_releases_are_kept_for_thirteen_months(
+    run_job_function, factory, organisation, issued_at, expected_count
+):
+    await factory.create_record(BulkRelease, organisation_id=organisation.id, issued_at=issued_at)
+
+    await run_job_function(enforce_retention)
+
+    assert len(await factory.list_records(BulkRelease)) == expected_count
 
 
 async def test_shorter_retention_applies_only_to_its_organisation(

@@ -5,20 +5,7 @@ import pytest
 from hushblock.audit.models import AuditEntry
 from hushblock.roster_imports import service
 from hushblock.rosters.models import MAX_ROSTERS, Roster, RosterEntry
-
-CSV = """Email,Class,Name
-ava@example.com,9B,Ava Chen
-ava@example.com,Choir,Ava Chen
-noah@example.com,9b,Noah Silva
-NOAH@example.com,9B,Noah Silva
-leo,10A,Leo Martin
-"""
-EXPECTED_SUMMARY = {"newRosterCount": 2, "newEntryCount": 3, "unchangedCount": 1, "problemCount": 1}
-
-
-async def preview_csv(client, text, **form):
-    files = {"file": ("roster.csv", text.encode("cp1252"))}
-    return await client.post("/admin/roster-imports/preview", files=files, data=form)
+from tests.roster_imports.helpers import CSV, EXPECTED_SUMMARY
 
 
 async def import_csv(client, text, **form):
@@ -34,45 +21,6 @@ async def list_stored_entries(factory):
 
 def build_csv(roster_count):
     return "Email,Class\n" + "".join(f"a@example.com,{index}\n" for index in range(roster_count))
-
-
-async def test_preview_counts_rows(admin_client):
-    response = await preview_csv(admin_client, CSV)
-
-    assert response.json()["summary"] == EXPECTED_SUMMARY
-
-
-async def test_preview_stores_nothing(admin_client, factory):
-    (await preview_csv(admin_client, CSV)).raise_for_status()
-
-    assert await factory.list_records(Roster) == []
-
-
-async def test_preview_lists_problem_rows(admin_client):
-    response = await preview_csv(admin_client, CSV)
-
-    assert response.json()["problemRows"] == [
-        {
-            "rowNumber": 6,
-            "email": "leo",
-            "rosterName": "10A",
-            "displayName": "Leo Martin",
-            "problem": "This isn't an email address like name@example.com.",
-        }
-    ]
-
-
-async def test_preview_offers_unknown_headings_for_mapping(admin_client):
-    preview = (await preview_csv(admin_client, "Classe;Courriel\n6A;lea@example.com")).json()
-
-    assert (preview["columns"], preview["summary"]) == (["Classe", "Courriel"], None)
-
-
-@pytest.mark.parametrize(("name", "expected_code_page"), [("Zoë", "cp1252"), ("Zoe", None)])
-async def test_preview_reports_assumed_code_page(admin_client, name, expected_code_page):
-    response = await preview_csv(admin_client, f"Email,Class,Name\nzoe@example.com,9B,{name}")
-
-    assert response.json()["codePage"] == expected_code_page
 
 
 async def test_import_stores_valid_rows(admin_client, factory):
@@ -154,12 +102,7 @@ async def test_oversized_upload_is_refused_before_any_query(admin_client, sql_st
     assert (response.status_code, sql_statements) == (413, [])
 
 
-async def test_query_count_does_not_grow_with_rows(admin_client, sql_statements):
-    sql_statements.clear()
-    await import_csv(admin_client, build_csv(2))
-    expected_count = len(sql_statements)
-    sql_statements.clear()
+async def test_query_count_does_not_grow_with_rows(admin_client, count_queries):
+    expected_count = await count_queries(import_csv(admin_client, build_csv(2)))
 
-    await import_csv(admin_client, build_csv(200))
-
-    assert len(sql_statements) == expected_count
+    assert await count_queries(import_csv(admin_client, build_csv(200))) == expected_count

@@ -111,6 +111,17 @@ async def test_reset_signs_out_other_devices(sign_in_page, factory, create_clien
     assert (await other_device_client.get("/me")).status_code == 401
 
 
+async def test_reset_keeps_the_device_token_valid(
+    sign_in_page, factory, create_client, organisation
+):
+    device = await factory.create_device(await factory.create_member(organisation, email=EMAIL))
+    device_client = create_client(await factory.create_device_token(device))
+
+    await sign_in_page.reset_password(NEW_PASSWORD)
+
+    assert (await device_client.get("/releases/pending")).status_code == 200
+
+
 @pytest.mark.parametrize("step", ["send-code", "reset-password", "use-password", "password"])
 async def test_page_does_not_reveal_whether_an_account_exists(sign_in_page, step):
     form = {"email": EMAIL, "password": "incorrect"}

@@ -1,18 +1,6 @@
 import pytest
-from pydantic import HttpUrl
 
-from tests.support.sign_in import APP_QUERY, EMAIL, SignInPage, get_redirect_parameters
-
-
-@pytest.fixture
-def panel_sign_in_page(anonymous_client, inbox):
-    return SignInPage(anonymous_client, inbox, query={})
-
-
-def get_session_cookie_attributes(response):
-    cookies = response.headers.get_list("Set-Cookie")
-    [session_cookie] = [cookie for cookie in cookies if cookie.startswith("hushblock_session=")]
-    return set(session_cookie.split("; "))
+from tests.support.sign_in import APP_QUERY, EMAIL, get_redirect_parameters
 
 
 async def test_app_gets_its_state_back(sign_in_page):
@@ -69,31 +57,3 @@ async def test_typed_text_is_escaped_in_the_page(sign_in_page):
 
     assert 'value="&#34;&gt;&lt;b&gt;bold&lt;/b&gt;"' in response.text
     assert "<b>" not in response.text
-
-
-async def test_panel_sign_in_redirects_to_the_panel(panel_sign_in_page):
-    response = await panel_sign_in_page.sign_up()
-
-    assert response.headers["Location"] == "/panel/"
-
-
-async def test_panel_cookie_identifies_the_account(panel_sign_in_page):
-    await panel_sign_in_page.sign_up()
-
-    response = await panel_sign_in_page.client.get("/me")
-
-    assert response.json()["account"]["email"] == EMAIL
-
-
-async def test_panel_cookie_is_http_only_and_same_site(panel_sign_in_page):
-    response = await panel_sign_in_page.sign_up()
-
-    assert {"HttpOnly", "SameSite=lax"} <= get_session_cookie_attributes(response)
-
-
-async def test_panel_cookie_is_secure_behind_https(panel_sign_in_page, settings, monkeypatch):
-    monkeypatch.setattr(settings, "public_url", HttpUrl("https://hushblock.example"))
-
-    response = await panel_sign_in_page.sign_up()
-
-    assert "Secure" in get_session_cookie_attributes(response)

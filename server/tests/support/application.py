@@ -8,6 +8,15 @@ BASE_URL = "http://localhost"
 CREATOR_EMAIL = "creator@example.com"
 
 
+@pytest.fixture(scope="session", autouse=True)
+def isolate_environment():
+    """Of the settings in the developer's shell, only DATABASE_URL applies to the tests."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        for field_name in Settings.model_fields.keys() - {"database_url"}:
+            monkeypatch.delenv(field_name.upper(), raising=False)
+        yield
+
+
 @pytest.fixture(scope="session")
 def server_environment(database_url, smtp_server):
     return {
@@ -64,3 +73,13 @@ def sql_statements(context):
     event.listen(context.engine.sync_engine, "before_cursor_execute", record_statement)
     yield statements
     event.remove(context.engine.sync_engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def count_queries(sql_statements):
+    async def count_request_queries(request):
+        sql_statements.clear()
+        await request
+        return len(sql_statements)
+
+    return count_request_queries

@@ -16,6 +16,8 @@ async def wait_until(predicate, timeout_seconds=30):
     async with asyncio.timeout(timeout_seconds):
         while True:
             result = predicate()
-            if await result if inspect.isawaitable(result) else result:
+            if inspect.isawaitable(result):
+                result = await result
+            if result:
                 return
             await asyncio.sleep(POLL_INTERVAL_SECONDS)

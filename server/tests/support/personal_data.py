@@ -1,4 +1,4 @@
-"""Puts one member into every table that can refer to them, and searches every table."""
+"""Creates a row about one member in every table that can hold one, and searches all tables."""
 
 from sqlalchemy import text
 
@@ -10,27 +10,27 @@ from tests.support.database import TABLE_NAMES
 
 async def create_records_about_member(factory, organisation, member, other_member):
     now = factory.context.clock()
-    owner = {"organisation_id": organisation.id}
+    scope = {"organisation_id": organisation.id}
     block = await factory.create_block(organisation)
     await factory.create_schedule(block)
     roster = await factory.create_roster(organisation, staff=[member])
     await factory.save_records(
         RosterEntry(
-            **owner, roster_id=roster.id, email=member.email, display_name=member.display_name
+            **scope, roster_id=roster.id, email=member.email, display_name=member.display_name
         ),
-        UnsupportedPhone(**owner, email=member.email),
+        UnsupportedPhone(**scope, email=member.email),
     )
     for actor, target in [(member, other_member), (other_member, member)]:
         device = await factory.create_device(target)
         lock_session = await factory.create_lock_session(device, block, ended_at=now)
-        issuer = {"issued_by": actor.id, "issued_at": now}
-        bulk_release = await factory.create_record(BulkRelease, **owner, **issuer)
+        release_values = {"issued_by": actor.id, "issued_at": now}
+        bulk_release = await factory.create_record(BulkRelease, **scope, **release_values)
         await factory.save_records(
             ReleaseCommand(
-                lock_session_id=lock_session.id, bulk_release_id=bulk_release.id, **issuer
+                lock_session_id=lock_session.id, bulk_release_id=bulk_release.id, **release_values
             ),
             AuditEntry(
-                **owner,
+                **scope,
                 action="lock_released",
                 actor_id=actor.id,
                 target_member_id=target.id,
