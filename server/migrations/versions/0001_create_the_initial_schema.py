@@ -343,12 +343,6 @@ def upgrade() -> None:
             name=op.f("fk_bulk_release_organisation_id"),
             ondelete="CASCADE",
         ),
-        sa.ForeignKeyConstraint(
-            ["roster_id"],
-            ["roster.id"],
-            name=op.f("fk_bulk_release_roster_id"),
-            ondelete="CASCADE",
-        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bulk_release")),
     )
     op.create_index(op.f("ix_bulk_release_issued_by"), "bulk_release", ["issued_by"], unique=False)
