@@ -17,7 +17,8 @@ class BulkRelease(OrganisationRecord, table=True):
     __table_args__ = (Index(None, "organisation_id", "issued_at"),)
 
     block_id: UUID | None = Field(default=None, foreign_key="block.id", ondelete="CASCADE")
-    roster_id: UUID | None = Field(default=None, foreign_key="roster.id", ondelete="CASCADE")
+    # Not a foreign key: deleting the roster must neither cancel the commands nor widen the scope.
+    roster_id: UUID | None = None
     issued_by: UUID | None = Field(foreign_key="member.id", ondelete="SET NULL", index=True)
     issued_at: datetime
 
