@@ -4,7 +4,7 @@ import pytest
 
 
 @pytest.fixture
-def create_session(factory, device, block):
+def create_lock_session(factory, device, block):
     """Create a session from ISO 8601 times. Without `end`, it is active."""
 
     async def create_between(start, end=None, *, device=device, block=block, **overrides):
@@ -12,7 +12,7 @@ def create_session(factory, device, block):
             device,
             block,
             started_at=datetime.fromisoformat(start),
-            ended_at=end and datetime.fromisoformat(end),
+            ended_at=datetime.fromisoformat(end) if end else None,
             **overrides,
         )
 

@@ -19,8 +19,10 @@ async def read_rows(client, export):
     return list(csv.DictReader(response.content.decode("utf-8-sig").splitlines()))
 
 
-async def test_session_row_uses_the_organisations_timezone(admin_client, create_session, member):
-    await create_session(*LESSON, end_method="qr", interrupted=True)
+async def test_session_row_uses_the_organisations_timezone(
+    admin_client, create_lock_session, member
+):
+    await create_lock_session(*LESSON, end_method="qr", interrupted=True)
 
     assert await read_rows(admin_client, "sessions") == [
         {
@@ -40,19 +42,21 @@ async def test_session_row_uses_the_organisations_timezone(admin_client, create_
     ]
 
 
-async def test_active_session_has_no_end(admin_client, create_session):
-    await create_session(LESSON[0])
+async def test_active_session_has_no_end(admin_client, create_lock_session):
+    await create_lock_session(LESSON[0])
 
     [row] = await read_rows(admin_client, "sessions")
 
     assert row["Ended (Europe/London)"] == row["Duration (minutes)"] == row["Ended by"] == ""
 
 
-async def test_sessions_around_midnight_are_exported_once_in_order(admin_client, create_session):
-    await create_session("2026-07-02T00:00+01:00", "2026-07-02T01:00+01:00")
-    await create_session("2026-07-01T23:00+01:00", "2026-07-02T01:00+01:00")
-    await create_session("2026-06-30T23:00+01:00", "2026-07-01T01:00+01:00")
-    await create_session("2026-06-30T22:00+01:00", "2026-06-30T23:00+01:00")
+async def test_sessions_around_midnight_are_exported_once_in_order(
+    admin_client, create_lock_session
+):
+    await create_lock_session("2026-07-02T00:00+01:00", "2026-07-02T01:00+01:00")
+    await create_lock_session("2026-07-01T23:00+01:00", "2026-07-02T01:00+01:00")
+    await create_lock_session("2026-06-30T23:00+01:00", "2026-07-01T01:00+01:00")
+    await create_lock_session("2026-06-30T22:00+01:00", "2026-06-30T23:00+01:00")
 
     rows = await read_rows(admin_client, "sessions")
 
@@ -63,10 +67,10 @@ async def test_sessions_around_midnight_are_exported_once_in_order(admin_client,
     ]
 
 
-async def test_member_totals_cover_every_current_member(admin_client, create_session):
-    await create_session("2026-07-01T08:00Z", "2026-07-01T08:30Z")
-    await create_session("2026-07-02T08:00Z", "2026-07-02T09:00Z")
-    await create_session("2026-07-03T08:00Z", "2026-07-03T09:00Z")
+async def test_member_totals_cover_every_current_member(admin_client, create_lock_session):
+    await create_lock_session("2026-07-01T08:00Z", "2026-07-01T08:30Z")
+    await create_lock_session("2026-07-02T08:00Z", "2026-07-02T09:00Z")
+    await create_lock_session("2026-07-03T08:00Z", "2026-07-03T09:00Z")
 
     rows = await read_rows(admin_client, "member-totals")
 
@@ -78,9 +82,9 @@ async def test_member_totals_cover_every_current_member(admin_client, create_ses
 
 
 async def test_removed_member_has_totals_only_if_they_locked(
-    admin_client, create_session, factory, member, removed_member, clock
+    admin_client, create_lock_session, factory, member, removed_member, clock
 ):
-    await create_session(*LESSON)
+    await create_lock_session(*LESSON)
     await factory.update_record(member, removed_at=clock.now)
 
     rows = await read_rows(admin_client, "member-totals")
@@ -91,10 +95,10 @@ async def test_removed_member_has_totals_only_if_they_locked(
 @pytest.mark.parametrize("export", EXPORTS)
 @pytest.mark.parametrize("name", ["=1+1", "+1", "-1", '@SUM(1,"2")'])
 async def test_formula_in_a_name_stays_text(
-    admin_client, create_session, factory, member, export, name
+    admin_client, create_lock_session, factory, member, export, name
 ):
     await factory.update_record(member, display_name=name)
-    await create_session(*LESSON)
+    await create_lock_session(*LESSON)
 
     rows = await read_rows(admin_client, export)
 
@@ -103,10 +107,10 @@ async def test_formula_in_a_name_stays_text(
 
 @pytest.mark.parametrize("export", EXPORTS)
 async def test_accents_are_utf8_with_a_byte_order_mark(
-    admin_client, create_session, factory, member, export
+    admin_client, create_lock_session, factory, member, export
 ):
     await factory.update_record(member, display_name="Zoë Núñez")
-    await create_session(*LESSON)
+    await create_lock_session(*LESSON)
 
     response = await download_export(admin_client, export)
 
@@ -115,8 +119,8 @@ async def test_accents_are_utf8_with_a_byte_order_mark(
 
 
 @pytest.mark.parametrize("export", EXPORTS)
-async def test_export_omits_other_organisations(other_admin_client, create_session, export):
-    await create_session(*LESSON)
+async def test_export_omits_other_organisations(other_admin_client, create_lock_session, export):
+    await create_lock_session(*LESSON)
 
     assert "Maya" not in (await download_export(other_admin_client, export)).text
 

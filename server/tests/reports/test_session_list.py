@@ -4,8 +4,8 @@ async def get_page(client, **params):
     return response.raise_for_status().json()
 
 
-async def test_row_names_the_member_and_the_block(admin_client, create_session):
-    await create_session("2027-01-02T09:00Z", "2027-01-02T10:00Z")
+async def test_row_names_the_member_and_the_block(admin_client, create_lock_session):
+    await create_lock_session("2027-01-02T09:00Z", "2027-01-02T10:00Z")
 
     [item] = (await get_page(admin_client))["items"]
 
@@ -13,20 +13,20 @@ async def test_row_names_the_member_and_the_block(admin_client, create_session):
 
 
 async def test_sessions_that_overlap_the_range_are_listed_newest_first(
-    admin_client, create_session
+    admin_client, create_lock_session
 ):
-    await create_session("2027-01-01T20:00Z", "2027-01-01T21:00Z")
-    overnight = await create_session("2027-01-01T22:00Z", "2027-01-02T06:00Z")
-    active = await create_session("2027-01-04T08:30Z")
+    await create_lock_session("2027-01-01T20:00Z", "2027-01-01T21:00Z")
+    overnight = await create_lock_session("2027-01-01T22:00Z", "2027-01-02T06:00Z")
+    active = await create_lock_session("2027-01-04T08:30Z")
 
     page = await get_page(admin_client)
 
     assert [item["id"] for item in page["items"]] == [str(active.id), str(overnight.id)]
 
 
-async def test_second_page_holds_the_remaining_sessions(admin_client, create_session):
+async def test_second_page_holds_the_remaining_sessions(admin_client, create_lock_session):
     for day in (2, 3, 4):
-        await create_session(f"2027-01-0{day}T07:00Z", f"2027-01-0{day}T08:00Z")
+        await create_lock_session(f"2027-01-0{day}T07:00Z", f"2027-01-0{day}T08:00Z")
 
     page = await get_page(admin_client, page=2, pageSize=2)
 
@@ -34,7 +34,9 @@ async def test_second_page_holds_the_remaining_sessions(admin_client, create_ses
     assert page["total"] == 3
 
 
-async def test_another_organisations_sessions_are_not_listed(other_admin_client, create_session):
-    await create_session("2027-01-04T08:30Z")
+async def test_another_organisations_sessions_are_not_listed(
+    other_admin_client, create_lock_session
+):
+    await create_lock_session("2027-01-04T08:30Z")
 
     assert await get_page(other_admin_client) == {"items": [], "total": 0}

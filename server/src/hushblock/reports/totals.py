@@ -1,4 +1,4 @@
-"""The one definition of each figure, shared by the dashboard, the session list and the exports."""
+"""The one definition of each total, shared by the dashboard, the session list and the exports."""
 
 from datetime import datetime
 
@@ -29,7 +29,9 @@ def select_totals(
     `condition` and the bounds may refer to an enclosing query, for use in a lateral join.
     """
     clipped_start = func.greatest(LockSession.started_at, start_at)
-    clipped_end = func.least(func.coalesce(LockSession.ended_at, now), end_at)
+    # A phone whose clock is behind can report a lock as active after its hard end.
+    active_until = func.least(now, col(LockSession.started_at) + MAX_LOCK_DURATION)
+    clipped_end = func.least(func.coalesce(LockSession.ended_at, active_until), end_at)
     # An active lock can start after `now` when the phone's clock is ahead.
     clipped_duration = func.greatest(clipped_end, clipped_start) - clipped_start
     # Grouping by device first uses a hash aggregate, whereas count(DISTINCT) sorts every row.
