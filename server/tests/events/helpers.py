@@ -2,9 +2,10 @@ import asyncio
 from contextlib import asynccontextmanager
 
 import asyncpg
+import psycopg
 
 from hushblock.events.topics import EVENT_CHANNEL
-from tests.support.network import wait_until
+from tests.support.polling import wait_until
 
 EVENT_TIMEOUT_SECONDS = 15
 SENTINEL_TOPIC = "sentinel"
@@ -40,3 +41,13 @@ async def read_event_name(lines):
             if line.startswith("event: "):
                 return line.removeprefix("event: ")
     return None
+
+
+def has_listener_connection(database_url, application_name):
+    with psycopg.connect(database_url) as connection:
+        rows = connection.execute(
+            "SELECT pid FROM pg_stat_activity "
+            "WHERE application_name = %s AND state = 'idle' AND starts_with(query, 'LISTEN')",
+            [application_name],
+        )
+        return rows.rowcount > 0

@@ -3,22 +3,30 @@
 import asyncio
 import time
 from contextlib import AsyncExitStack
+from uuid import uuid4
 
 import pytest
+from httpx import URL
 
 from hushblock.live_locks.stream import MIN_EVENT_INTERVAL_SECONDS
-from hushblock.releases.delivery import MAX_STREAMS_PER_DEVICE
-from tests.events.helpers import open_stream, read_event_name
+from hushblock.releases.stream import MAX_STREAMS_PER_DEVICE
+from tests.events.helpers import has_listener_connection, open_stream, read_event_name
 from tests.lock_sessions.helpers import build_upload, sync_uploads
 from tests.releases.helpers import list_pending_releases, release_lock_session
 from tests.support.database import terminate_connections
+from tests.support.polling import wait_until
 
 PANEL_STREAM_PATH = "/admin/live-locks/stream"
 
 
 @pytest.fixture
-async def server(start_server):
-    return await start_server(DATABASE_POOL_SIZE="2")
+async def server(start_server, database_url):
+    """A listener that connects sends an event to every open stream, so this waits for it."""
+    application_name = uuid4().hex
+    server_database_url = URL(database_url).copy_set_param("application_name", application_name)
+    server = await start_server(DATABASE_URL=str(server_database_url), DATABASE_POOL_SIZE="2")
+    await wait_until(lambda: has_listener_connection(database_url, application_name))
+    return server
 
 
 @pytest.fixture
@@ -53,7 +61,7 @@ async def test_stream_beyond_the_device_limit_closes_the_oldest(phone_client):
 
 async def test_database_reconnect_makes_the_phone_refetch(phone_client, database_url):
     async with open_stream(phone_client) as lines:
-        terminate_connections(database_url)
+        await terminate_connections(database_url)
 
         assert await read_event_name(lines) == "release"
 
@@ -63,10 +71,10 @@ async def test_stream_delivers_releases_after_a_database_reconnect(
 ):
     lock_session = await factory.create_lock_session(device, block)
     async with open_stream(phone_client) as lines:
-        terminate_connections(database_url)
+        await terminate_connections(database_url)
         await read_event_name(lines)
 
-        await release_lock_session(admin_client, lock_session.id)
+        (await release_lock_session(admin_client, lock_session.id)).raise_for_status()
 
         assert await read_event_name(lines) == "release"
 

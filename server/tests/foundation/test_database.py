@@ -1,5 +1,3 @@
-import asyncio
-
 import pytest
 
 from tests.support.database import (
@@ -25,7 +23,7 @@ async def test_failed_commit_is_not_reported_as_success(
 
 async def test_first_request_after_dropped_connections_succeeds(anonymous_client, database_url):
     await anonymous_client.get("/health")
-    await asyncio.to_thread(terminate_connections, database_url)
+    await terminate_connections(database_url)
 
     response = await anonymous_client.get("/health")
 

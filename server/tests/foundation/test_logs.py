@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.database import add_temporary_constraint
-from tests.support.network import wait_until
+from tests.support.polling import wait_until
 from tests.support.sign_in import EMAIL, PASSWORD, SignInPage, build_token_request
 
 

@@ -7,7 +7,7 @@ from hushblock.deletion.models import DeletionRequest
 from hushblock.jobs.models import JobRun
 from hushblock.jobs.registry import ALL_JOBS
 from hushblock.jobs.runner import Job, run_job
-from tests.support.network import wait_until
+from tests.support.polling import wait_until
 
 INTERVAL = timedelta(minutes=1)
 

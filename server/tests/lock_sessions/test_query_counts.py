@@ -9,16 +9,6 @@ DATE_RANGE = "startDate=2027-01-01&endDate=2027-01-04"
 
 
 @pytest.fixture
-def count_queries(sql_statements):
-    async def count_during(request):
-        sql_statements.clear()
-        await request
-        return len(sql_statements)
-
-    return count_during
-
-
-@pytest.fixture
 def add_rows(admin_client, factory, organisation, device):
     """Add members, devices and blocks, with ended sessions and released active ones."""
 

@@ -11,7 +11,7 @@ from hushblock.lock_sessions.models import LockSession
 from tests.events.helpers import capture_topics
 from tests.lock_sessions.helpers import build_upload, post_uploads
 from tests.support.database import terminate_connections
-from tests.support.network import wait_until
+from tests.support.polling import wait_until
 
 UPLOADER_COUNT = 4
 UPLOADS_PER_PHASE = 20
@@ -23,7 +23,7 @@ async def restart_server(server, _database_url):
 
 
 async def drop_database_connections(_server, database_url):
-    await asyncio.to_thread(terminate_connections, database_url)
+    await terminate_connections(database_url)
 
 
 async def try_upload(client, upload):

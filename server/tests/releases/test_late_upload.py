@@ -13,7 +13,7 @@ from hushblock.releases.models import ReleaseCommand
 from tests.events.helpers import capture_topics
 from tests.lock_sessions.helpers import add_minutes, build_upload, sync_uploads
 from tests.releases.helpers import list_released_session_ids, release_all_locks
-from tests.support.network import wait_until
+from tests.support.polling import wait_until
 
 COUNT_BLOCKED_TRANSACTIONS = text(
     "SELECT count(*) FROM pg_locks "
@@ -67,17 +67,30 @@ async def test_lock_outside_the_released_roster_stays(
     assert await list_released_session_ids(device_client) == []
 
 
+async def test_lock_outside_the_released_block_stays(
+    admin_client, device_client, factory, organisation, earlier_upload
+):
+    other_block = await factory.create_block(organisation, label="Gym")
+    await release_all_locks(admin_client, blockId=other_block.id)
+
+    await sync_uploads(device_client, earlier_upload)
+
+    assert await list_released_session_ids(device_client) == []
+
+
 async def test_lock_reopened_by_a_poll_is_released(
     admin_client, device_client, factory, device, block
 ):
-    closed_session = await factory.create_lock_session(
+    closed_lock_session = await factory.create_lock_session(
         device, block, started_at=add_minutes(-60), ended_at=add_minutes(-5), is_end_estimated=True
     )
     await release_all_locks(admin_client)
 
-    released_ids = await list_released_session_ids(device_client, activeSessionId=closed_session.id)
+    released_ids = await list_released_session_ids(
+        device_client, activeSessionId=closed_lock_session.id
+    )
 
-    assert released_ids == [closed_session.id]
+    assert released_ids == [closed_lock_session.id]
 
 
 async def test_uploads_concurrent_with_the_release_are_all_released(

@@ -5,6 +5,7 @@ from hushblock.events.topics import build_device_topic, build_live_locks_topic
 from hushblock.releases.models import ReleaseCommand
 from tests.events.helpers import capture_topics
 from tests.releases.helpers import list_released_session_ids, release_lock_session
+from tests.support.responses import get_error
 
 
 async def test_release_becomes_pending_for_the_phone(admin_client, device_client, lock_session):
@@ -41,11 +42,11 @@ async def test_concurrent_releases_take_effect_once(admin_client, factory, lock_
 
 
 async def test_ended_lock_cannot_be_released(admin_client, factory, device, block, clock):
-    ended_session = await factory.create_lock_session(device, block, ended_at=clock.now)
+    ended_lock_session = await factory.create_lock_session(device, block, ended_at=clock.now)
 
-    response = await release_lock_session(admin_client, ended_session.id)
+    response = await release_lock_session(admin_client, ended_lock_session.id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "lock_session_ended")
+    assert get_error(response) == (409, "lock_session_ended")
 
 
 async def test_lock_of_another_organisation_is_not_found(other_admin_client, lock_session):

@@ -43,10 +43,13 @@ def run_alembic(database_url, *arguments):
     )
 
 
-def terminate_connections(database_url):
-    """Close every connection to the database, as a PostgreSQL restart does."""
-    with psycopg.connect(database_url) as connection:
-        connection.execute(
+async def terminate_connections(database_url):
+    """Close every connection to the database, as a PostgreSQL restart does.
+
+    The event loop has to keep running, so that the in-process app detects its closed sockets.
+    """
+    async with await psycopg.AsyncConnection.connect(database_url) as connection:
+        await connection.execute(
             "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
             "WHERE datname = current_database() AND pid <> pg_backend_pid()"
         )

@@ -5,7 +5,8 @@ import sys
 import pytest
 
 from hushblock.clock import get_utc_now
-from tests.support.network import LOOPBACK_HOST, find_free_port, wait_until
+from tests.support.network import LOOPBACK_HOST, find_free_port
+from tests.support.polling import wait_until
 
 UVICORN_COMMAND = [sys.executable, "-m", "uvicorn", "hushblock.app:create_app", "--factory"]
 

@@ -7,10 +7,7 @@ from hushblock.database import has_rows
 from hushblock.devices.models import Device
 from hushblock.events.publisher import publish_live_locks_change
 from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
-from hushblock.members.administrators import (
-    is_required_administrator,
-    select_other_members,
-)
+from hushblock.members.administrators import is_required_administrator, select_other_members
 from hushblock.memberships.service import find_latest_member
 from hushblock.organisations.models import Organisation
 from hushblock.rate_limits.service import delete_counters

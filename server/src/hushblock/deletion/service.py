@@ -8,10 +8,7 @@ from hushblock.auth.caller import Caller
 from hushblock.auth.models import Account
 from hushblock.deletion.models import DeletionRequest
 from hushblock.deletion.schemas import MemberDeletionRequest, MemberDeletionRequestPage
-from hushblock.members.administrators import (
-    LastAdministratorError,
-    is_required_administrator,
-)
+from hushblock.members.administrators import LastAdministratorError, is_required_administrator
 from hushblock.members.models import Member
 from hushblock.memberships.service import find_latest_member
 from hushblock.pagination import PageQuery, count_rows

@@ -36,7 +36,7 @@ class EventBroker:
     def open_subscription(self, topic: str, max_subscription_count: int) -> Iterator[Subscription]:
         """Subscribe to `topic`, ending its oldest subscriptions beyond `max_subscription_count`.
 
-        The newest always wins, because the server cannot tell a live connection from one that a
+        The newest is kept, because the server cannot tell a live connection from one that a
         phone abandoned when it changed network.
         """
         subscription = Subscription()

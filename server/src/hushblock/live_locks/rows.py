@@ -30,12 +30,11 @@ from hushblock.lock_sessions.models import (
     EndReason,
     LockSession,
 )
-from hushblock.members.models import Member
+from hushblock.members.models import IS_NOT_REMOVED, Member
 from hushblock.releases.models import ReleaseCommand
 from hushblock.rosters.models import RosterEntry, UnsupportedPhone
 
 NOW = bindparam("now", type_=DateTime(timezone=True))
-IS_NOT_REMOVED = col(Member.removed_at).is_(None)
 
 VISIBLE_MEMBERS = (
     select(

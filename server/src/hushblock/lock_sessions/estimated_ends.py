@@ -48,7 +48,7 @@ KEEP_SESSION_ACTIVE = (
 
 
 async def close_overdue_sessions(db_session: AsyncSession, context: AppContext) -> None:
-    """End sessions at their deadline, unless the phone has recently reported outlasting it."""
+    """End sessions at their deadline, unless a recent report after it says they are active."""
     now = context.clock()
     reported_active_at = col(LockSession.reported_active_at)
     is_still_reported = reported_active_at >= func.greatest(DEADLINE, now - NO_CONTACT_TIMEOUT)
@@ -58,7 +58,7 @@ async def close_overdue_sessions(db_session: AsyncSession, context: AppContext) 
     overdue_ids = (
         select(LockSession.id)
         .where(IS_ACTIVE, is_past_deadline | is_past_max_duration)
-        # A row that is locked is being reported by its phone.
+        # A row lock means that an upload or a poll is updating the session.
         .with_for_update(key_share=True, skip_locked=True)
     )
     end_reason = case(

@@ -33,4 +33,5 @@ async def list_own_lock_sessions(
         LockSessionPublic(**lock_session.model_dump(), block_label=block_label)
         for lock_session, block_label in rows[: query.limit]
     ]
-    return HistoryPage(items=items, next_cursor=items[-1].id if len(rows) > query.limit else None)
+    has_next_page = len(rows) > query.limit
+    return HistoryPage(items=items, next_cursor=items[-1].id if has_next_page else None)

@@ -1,9 +1,8 @@
-"""The phone's side of a release: it is notified, fetches the command and acknowledges it.
+"""The phone's side of a release: it fetches the command and acknowledges it.
 
 Like an upload, each request here updates sessions before any other table, to avoid deadlocks.
 """
 
-from collections.abc import AsyncIterator
 from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
@@ -11,13 +10,10 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, update
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sse_starlette import ServerSentEvent
 
 from hushblock.auth.caller import Caller
 from hushblock.devices.models import Device
-from hushblock.events.broker import EventBroker
 from hushblock.events.publisher import publish_live_locks_change
-from hushblock.events.topics import build_device_topic
 from hushblock.lock_sessions.estimated_ends import END_RELEASED_SESSIONS, keep_session_active
 from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
 from hushblock.lock_sessions.ownership import IS_OWNED_BY_CALLER, build_ownership_parameters
@@ -29,8 +25,6 @@ from hushblock.releases.schemas import (
     PendingReleases,
     PendingReleasesQuery,
 )
-
-MAX_STREAMS_PER_DEVICE = 2
 
 ACTIVE_SESSION_IDS = select(LockSession.id).where(IS_OWNED_BY_CALLER, IS_ACTIVE).scalar_subquery()
 IS_ACKNOWLEDGED = col(ReleaseCommand.id) == any_(bindparam("release_ids", type_=ARRAY(Uuid)))
@@ -68,19 +62,6 @@ MARK_RELEASES_DELIVERED = (
     )
     .values(delivered_at=bindparam("released_at"))
 )
-
-
-async def generate_release_events(
-    broker: EventBroker, caller: Caller
-) -> AsyncIterator[ServerSentEvent]:
-    if caller.device_id is None:
-        raise ValueError("caller.device_id must be set")
-    topic = build_device_topic(caller.member_id, caller.device_id)
-    with broker.open_subscription(topic, MAX_STREAMS_PER_DEVICE) as subscription:
-        # Some proxies withhold the response headers until the body starts.
-        yield ServerSentEvent(comment="connected")
-        async for _ in subscription:
-            yield ServerSentEvent(event="release", data="{}")
 
 
 async def list_pending_releases(

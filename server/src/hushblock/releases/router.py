@@ -16,6 +16,7 @@ from hushblock.releases.schemas import (
     PendingReleasesQuery,
     ReleaseAcknowledgement,
 )
+from hushblock.releases.stream import generate_release_events
 
 router = APIRouter(tags=["releases"])
 
@@ -44,7 +45,7 @@ async def stream_release_events(
     broker: CurrentEventBroker, caller: DeviceCaller
 ) -> EventSourceResponse:
     """Send a `release` event when the device should fetch its pending releases."""
-    events = delivery.generate_release_events(broker, caller)
+    events = generate_release_events(broker, caller)
     return EventSourceResponse(events, ping=PING_INTERVAL_SECONDS)
 
 

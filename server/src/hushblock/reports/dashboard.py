@@ -10,7 +10,7 @@ from sqlmodel import col
 from hushblock.auth.caller import Caller
 from hushblock.blocks.models import Block
 from hushblock.lock_sessions.models import IS_ACTIVE, LockSession
-from hushblock.members.models import Member
+from hushblock.members.models import IS_NOT_REMOVED, Member
 from hushblock.reports.period import Period
 from hushblock.reports.schemas import BlockTotals, Dashboard, DayTotals, PeriodTotals
 from hushblock.reports.totals import select_totals
@@ -48,9 +48,7 @@ def select_current_counts(caller: Caller) -> Select[int, int]:
     locked_now_count = select(func.count(col(LockSession.device_id).distinct())).where(
         is_in_organisation(caller, LockSession), IS_ACTIVE
     )
-    member_count = select(func.count()).where(
-        is_in_organisation(caller, Member), col(Member.removed_at).is_(None)
-    )
+    member_count = select(func.count()).where(is_in_organisation(caller, Member), IS_NOT_REMOVED)
     return select(locked_now_count.label("locked_now_count"), member_count.label("member_count"))
 
 

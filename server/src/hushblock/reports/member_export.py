@@ -7,7 +7,7 @@ from sqlmodel import col
 
 from hushblock.auth.caller import Caller
 from hushblock.lock_sessions.models import LockSession
-from hushblock.members.models import Member
+from hushblock.members.models import IS_NOT_REMOVED, Member
 from hushblock.members.search import fold_text
 from hushblock.reports.csv_format import CsvRow, format_minutes, format_text
 from hushblock.reports.period import Period
@@ -30,7 +30,7 @@ async def generate_member_batches(
             .join_from(Member, totals, true())
             .where(
                 is_in_organisation(caller, Member),
-                col(Member.removed_at).is_(None) | (totals.c.lock_count > 0),
+                IS_NOT_REMOVED | (totals.c.lock_count > 0),
             )
             .order_by(fold_text(col(Member.display_name)), col(Member.email))
         )
