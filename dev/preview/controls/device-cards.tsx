@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { revealPhone } from '../page/page-store';
 import { usePhone } from '../page/phone-context';
 import styles from './control-panel.module.css';
-import { DeviceSwitch } from './device-switch';
+import { DeviceSwitch, type DeviceSwitchName } from './device-switch';
 import { ButtonGroup, Card, PillButton } from './ui';
 
 export function DeviceCard(): ReactElement {
@@ -16,14 +16,9 @@ export function DeviceCard(): ReactElement {
 
   return (
     <Card title="Device" icon="phone">
-      <div className={styles.switches}>
-        <DeviceSwitch name="network" />
-        <DeviceSwitch name="timeFormat" />
-        <DeviceSwitch name="nfc" />
-        <DeviceSwitch name="nfcHardware" />
-        <DeviceSwitch name="cameraHardware" />
-        <DeviceSwitch name="fullStorage" />
-      </div>
+      <SwitchGrid
+        names={['network', 'timeFormat', 'nfc', 'nfcHardware', 'cameraHardware', 'fullStorage']}
+      />
       <ButtonGroup>
         <PillButton onClick={() => runAction(rebootPhone)}>Reboot</PillButton>
         <PillButton onClick={() => runAction(reinstallApp)}>Reinstall Hushblock</PillButton>
@@ -35,12 +30,17 @@ export function DeviceCard(): ReactElement {
 export function PermissionsCard(): ReactElement {
   return (
     <Card title="Permissions" icon="shield">
-      <div className={styles.switches}>
-        <DeviceSwitch name="accessibility" />
-        <DeviceSwitch name="overlay" />
-        <DeviceSwitch name="notifications" />
-        <DeviceSwitch name="camera" />
-      </div>
+      <SwitchGrid names={['accessibility', 'overlay', 'notifications', 'camera']} />
     </Card>
+  );
+}
+
+function SwitchGrid({ names }: { names: DeviceSwitchName[] }): ReactElement {
+  return (
+    <div className={styles.switches}>
+      {names.map((name) => (
+        <DeviceSwitch key={name} name={name} />
+      ))}
+    </div>
   );
 }
