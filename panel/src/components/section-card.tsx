@@ -29,7 +29,7 @@ export function SectionCard({
       <Stack gap="sm" h="100%">
         {title && (
           <Group justify="space-between" gap="xs">
-            <Stack gap={2} flex="1 1 12rem" miw={0}>
+            <Stack gap={2} flex={description ? '1 1 12rem' : 'auto'} miw={0}>
               <Title order={2}>{title}</Title>
               {description && (
                 <Text c="dimmed" size="sm">

@@ -16,6 +16,7 @@ export function DateRangeMenu(): ReactElement {
           variant="default"
           radius="md"
           fw={600}
+          miw="max-content"
           leftSection={<Calendar size={18} aria-hidden />}
           rightSection={<ArrowDown2 size={16} aria-hidden />}
         >

@@ -45,6 +45,6 @@
   }
 
   .value {
-    font-size: var(--mantine-font-size-xl);
+    font-size: min(var(--mantine-font-size-xl), 6.1vw);
   }
 }
