@@ -37,6 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <ThemeContext value={theme}>
       <View
         role="tablist"
+        collapsable={false}
         onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
         style={[styles.bar, barStyle]}
       >

@@ -18,7 +18,9 @@ export function createEssentialAppsService(
   return {
     async listApps() {
       const apps = await adapters.lockModule.listLaunchableApps();
-      return [...apps].sort((first, second) => first.label.localeCompare(second.label));
+      // Sorting with localeCompare is slow on Hermes (facebook/hermes#867).
+      const collator = new Intl.Collator();
+      return [...apps].sort((first, second) => collator.compare(first.label, second.label));
     },
 
     saveSelection: (packageNames) =>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { failureMessages } from '../../config/failure-messages';
 import { useTheme } from '../../hooks/use-theme';
@@ -19,14 +19,10 @@ export function LoadingView({ subject, failureReason, onRetry }: LoadingViewProp
   const { colors } = useTheme();
   if (!failureReason) {
     return (
-      <ActivityIndicator
-        accessible
-        role="progressbar"
-        aria-label={`Loading ${subject}`}
-        size="large"
-        color={colors.primary}
-        style={styles.spinner}
-      />
+      // On Android, ActivityIndicator ignores aria-* props.
+      <View accessible role="progressbar" aria-label={`Loading ${subject}`} style={styles.spinner}>
+        <ActivityIndicator size="large" color={colors.primary} />
+      </View>
     );
   }
   return (
@@ -41,5 +37,5 @@ export function LoadingView({ subject, failureReason, onRetry }: LoadingViewProp
 }
 
 const styles = StyleSheet.create({
-  spinner: { flex: 1 },
+  spinner: { flex: 1, justifyContent: 'center' },
 });

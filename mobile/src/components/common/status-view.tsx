@@ -44,7 +44,8 @@ export function StatusView({
         >
           <Icon name={icon} color={color} size={56} variant="Bulk" />
         </Halo>
-        <Column aria-live="polite" style={styles.message}>
+        {/* Without collapsable={false}, view flattening removes the live region. */}
+        <Column aria-live="polite" collapsable={false} style={styles.message}>
           <Message title={title} description={description} />
         </Column>
         <Column gap="sm" style={styles.actions}>

@@ -99,7 +99,8 @@ function Cell({ slot, hasError, startsGroup }: CellProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  input: { opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  input: { opacity: 0.01, color: 'transparent' },
   cell: {
     flex: 1,
     minHeight: sizes.button,

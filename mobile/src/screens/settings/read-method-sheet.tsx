@@ -29,7 +29,7 @@ export function ReadMethodSheet({ onClose }: { onClose: () => void }): ReactElem
 
   return (
     <MessageSheet icon="block" title="Lock with" onClose={onClose}>
-      <Column role="radiogroup">
+      <Column role="radiogroup" collapsable={false}>
         {OPTIONS.map(({ method, row }) => (
           <Touchable
             key={method}
