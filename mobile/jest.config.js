@@ -26,6 +26,8 @@ module.exports = {
     `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
   ],
+  // With an empty cache, the first render also transforms React Native's lazily loaded modules.
+  testTimeout: 120_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
 };

@@ -26,7 +26,9 @@ export function useAsyncAction<Args extends unknown[], Result>(
       try {
         setState({ isPending: false, result: await action(...args) });
       } catch (error) {
-        setState({ isPending: false, failureReason: getFailureReason(error) });
+        const failureReason = getFailureReason(error);
+        if (failureReason === 'unexpected') console.warn('Action failed', error);
+        setState({ isPending: false, failureReason });
       }
     },
     [action],

@@ -2,30 +2,14 @@ import { useState } from 'react';
 
 import type { LaunchableApp } from '../adapters/lock-module';
 import {
-  exceedsExemptPackageLimit,
-  getExemptPackageLimit,
-  getExemptPackages,
-} from '../domain/essential-apps';
-import { useAccountState } from './use-account';
-
-interface EssentialAppAllowance {
-  limit: number;
-  packageNames: string[];
-  mustChooseAgain: boolean;
-}
-
-export function useEssentialAppAllowance(): EssentialAppAllowance {
-  const accountState = useAccountState();
-  return {
-    limit: getExemptPackageLimit(accountState),
-    packageNames: getExemptPackages(accountState),
-    mustChooseAgain: exceedsExemptPackageLimit(accountState),
-  };
-}
+  useEssentialAppAllowance,
+  type EssentialAppAllowance,
+} from './use-essential-app-allowance';
 
 interface EssentialAppSelection extends EssentialAppAllowance {
   /** The saved apps come first, so they are visible without scrolling. */
   sortedApps: LaunchableApp[];
+  hasChanges: boolean;
   togglePackage: (packageName: string) => void;
 }
 
@@ -34,12 +18,16 @@ export function useEssentialAppSelection(apps: LaunchableApp[]): EssentialAppSel
   const allowance = useEssentialAppAllowance();
   const savedApps = apps.filter((app) => allowance.packageNames.includes(app.packageName));
   const sortedApps = [...savedApps, ...apps.filter((app) => !savedApps.includes(app))];
-  const [packageNames, setPackageNames] = useState(savedApps.map((app) => app.packageName));
+  const savedNames = savedApps.map((app) => app.packageName);
+  const [packageNames, setPackageNames] = useState(savedNames);
+  const hasChanges =
+    packageNames.length !== savedNames.length ||
+    packageNames.some((name) => !savedNames.includes(name));
 
   function togglePackage(packageName: string): void {
     const otherNames = packageNames.filter((name) => name !== packageName);
     setPackageNames(packageNames.includes(packageName) ? otherNames : [...otherNames, packageName]);
   }
 
-  return { ...allowance, sortedApps, packageNames, togglePackage };
+  return { ...allowance, sortedApps, packageNames, hasChanges, togglePackage };
 }

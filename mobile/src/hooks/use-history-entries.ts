@@ -12,7 +12,7 @@ export function useQueuedLockSessions(): EndedLockSession[] {
   const memberId = useMembership()?.memberId;
   return useStore(
     useServices().stores.lock,
-    useShallow((state) => (memberId ? filterByMember(state.queue, memberId) : [])),
+    useShallow((state) => filterByMember(state.queue, memberId)),
   );
 }
 

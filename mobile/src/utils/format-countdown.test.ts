@@ -1,6 +1,6 @@
 import { formatCountdown } from './format-countdown';
 
-test.each([
+it.each([
   [9, '0', ':09', 'Less than a minute left'],
   [3599, '59', ':59', '59 minutes left'],
   [3660, '1:01', ':00', '1 hour 1 minute left'],

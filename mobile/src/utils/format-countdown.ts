@@ -2,7 +2,7 @@ import { minutesInHour, secondsInHour, secondsInMinute } from 'date-fns/constant
 
 import { formatCount } from './format-text';
 
-export interface CountdownText {
+interface CountdownText {
   /** Minutes, or hours and minutes from one hour up. */
   figure: string;
   seconds: string;

@@ -1,6 +1,6 @@
 import { getInitials } from './format-text';
 
-test.each([
+it.each([
   ['Maya Okafor', 'MO'],
   ['maya', 'M'],
   [' Ana  de la Cruz ', 'AC'],

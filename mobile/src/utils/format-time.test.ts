@@ -1,6 +1,6 @@
 import { formatDuration } from './format-time';
 
-test.each([
+it.each([
   [0, '0 min'],
   [20, '< 1 min'],
   [58 * 60, '58 min'],

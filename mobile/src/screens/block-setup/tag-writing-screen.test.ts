@@ -12,7 +12,7 @@ import {
   runAndFlush,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
 async function renderTagWriting() {
   const app = await renderMemberApp({ role: 'admin' });
@@ -26,7 +26,7 @@ function holdSticker(app: TestApp, sticker: FakeSticker) {
   return runAndFlush(() => app.controls.holdSticker(sticker));
 }
 
-test('marks the block in the list after writing a blank sticker', async () => {
+it('marks the block in the list after writing a blank sticker', async () => {
   const app = await renderTagWriting();
 
   await holdSticker(app, STICKERS.blank);
@@ -35,7 +35,7 @@ test('marks the block in the list after writing a blank sticker', async () => {
   expect(getButton('Library')).toHaveTextContent(/Sticker written/);
 });
 
-test.each([
+it.each([
   ['small', 'This sticker is too small'],
   ['readOnly', 'This sticker is read-only'],
   ['movedTooSoon', 'Moved too soon'],
@@ -47,7 +47,7 @@ test.each([
   expect(getHeading(expectedTitle)).toBeOnTheScreen();
 });
 
-test("replaces another block's sticker after asking", async () => {
+it("replaces another block's sticker after asking", async () => {
   const app = await renderTagWriting();
   const otherSticker = { ...STICKERS.blank, text: app.blocks.scienceLab.payload };
   await holdSticker(app, otherSticker);
@@ -58,7 +58,7 @@ test("replaces another block's sticker after asking", async () => {
   expect(app.stores.device.getState().sticker?.text).toBe(app.blocks.library.payload);
 });
 
-test('warns that read-only is permanent', async () => {
+it('warns that read-only is permanent', async () => {
   const app = await renderTagWriting();
   await holdSticker(app, STICKERS.blank);
 
@@ -67,7 +67,7 @@ test('warns that read-only is permanent', async () => {
   expect(screen.getByText(/This is permanent/)).toBeOnTheScreen();
 });
 
-test('makes the sticker read-only once confirmed', async () => {
+it('makes the sticker read-only once confirmed', async () => {
   const app = await renderTagWriting();
   await holdSticker(app, STICKERS.blank);
   await pressButton('Make read-only');
@@ -78,7 +78,7 @@ test('makes the sticker read-only once confirmed', async () => {
   expect(getHeading('Sticker is now read-only')).toBeOnTheScreen();
 });
 
-test("saves the sticker's UID again after a server failure", async () => {
+it("saves the sticker's UID again after a server failure", async () => {
   const app = await renderTagWriting();
   app.network.setFault('serverError');
   await holdSticker(app, STICKERS.blank);
@@ -89,7 +89,7 @@ test("saves the sticker's UID again after a server failure", async () => {
   expect(app.blocks.library.tagUid).toBe(STICKERS.blank.uid);
 });
 
-test('stops waiting for a sticker on Cancel', async () => {
+it('stops waiting for a sticker on Cancel', async () => {
   const app = await renderTagWriting();
 
   await pressButton('Cancel');
@@ -97,7 +97,7 @@ test('stops waiting for a sticker on Cancel', async () => {
   expect(app.stores.device.getState().isWaitingForTag).toBe(false);
 });
 
-test('asks for NFC when it is turned off', async () => {
+it('asks for NFC when it is turned off', async () => {
   const app = await renderTagWriting();
 
   await runAndFlush(() => app.controls.setDeviceState({ nfcState: 'disabled' }));

@@ -9,11 +9,11 @@ import {
   pressButton,
   renderApp,
   renderMemberApp,
-  reopenApp,
+  returnToApp,
   runAndFlush,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
 async function renderJoinScreen() {
   const app = await renderApp(createTestApp({ device: { cameraPermission: 'granted' } }));
@@ -32,7 +32,7 @@ async function submitCode(text: string) {
   await pressButton('Continue');
 }
 
-test.each(['RVSD2345', 'rvsd2345', ' RVSD 2345 ', 'rvsd-2345'])(
+it.each(['RVSD2345', 'rvsd2345', ' RVSD 2345 ', 'rvsd-2345'])(
   'accepts the pasted code "%s"',
   async (text) => {
     await renderJoinScreen();
@@ -43,7 +43,7 @@ test.each(['RVSD2345', 'rvsd2345', ' RVSD 2345 ', 'rvsd-2345'])(
   },
 );
 
-test('accepts a code typed in lower case with a hyphen and spaces', async () => {
+it('accepts a code typed in lower case with a hyphen and spaces', async () => {
   await renderJoinScreen();
 
   for (const character of 'rvsd - 2345') await insertText(character);
@@ -52,7 +52,7 @@ test('accepts a code typed in lower case with a hyphen and spaces', async () => 
   expect(getHeading('Join Riverside School?')).toBeOnTheScreen();
 });
 
-test('replaces a wrong code with a pasted one', async () => {
+it('replaces a wrong code with a pasted one', async () => {
   await renderJoinScreen();
   await submitCode('AAAA2222');
 
@@ -61,7 +61,7 @@ test('replaces a wrong code with a pasted one', async () => {
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('RVSD2345');
 });
 
-test.each([
+it.each([
   ['AAAA2222', 'Code not recognised'],
   ['RVSD2340', 'Code not recognised'],
   ['RVSD', 'Enter all 8 characters'],
@@ -74,7 +74,24 @@ test.each([
   expect(getAlert(expectedMessage)).toBeOnTheScreen();
 });
 
-test('keeps the code when the server cannot be reached', async () => {
+it('marks Continue as busy while the code is being checked', async () => {
+  const app = await renderJoinScreen();
+  app.network.setFault('delayedResponse');
+
+  await submitCode('RVSD2345');
+
+  expect(getButton('Continue')).toBeBusy();
+});
+
+it('says that checking a code needs a connection', async () => {
+  const app = await renderJoinScreen();
+
+  await runAndFlush(() => app.controls.setDeviceState({ isOnline: false }));
+
+  expect(getAlert('Offline. Connect to check your code.')).toBeOnTheScreen();
+});
+
+it('keeps the code when the server cannot be reached', async () => {
   const app = await renderJoinScreen();
   await runAndFlush(() => app.controls.setDeviceState({ isOnline: false }));
 
@@ -84,7 +101,7 @@ test('keeps the code when the server cannot be reached', async () => {
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('RVSD2345');
 });
 
-test('reads the invite from its QR', async () => {
+it('reads the invite from its QR', async () => {
   const app = await renderJoinScreen();
   await pressButton('Scan the invite QR');
 
@@ -93,7 +110,7 @@ test('reads the invite from its QR', async () => {
   expect(getHeading('Join Riverside School?')).toBeOnTheScreen();
 });
 
-test("shows the permissions with the organisation's name after confirming", async () => {
+it("shows the permissions with the organisation's name after confirming", async () => {
   await renderJoinScreen();
   await submitCode('RVSD2345');
 
@@ -103,7 +120,7 @@ test("shows the permissions with the organisation's name after confirming", asyn
   expect(screen.getByText('Riverside School')).toBeOnTheScreen();
 });
 
-test("closes the confirmation on Android's back button", async () => {
+it("closes the confirmation on Android's back button", async () => {
   await renderJoinScreen();
   await submitCode('RVSD2345');
 
@@ -112,16 +129,16 @@ test("closes the confirmation on Android's back button", async () => {
   expect(screen.queryByRole('button', { name: 'Join' })).not.toBeOnTheScreen();
 });
 
-test('tells a removed member which group removed them', async () => {
+it('tells a removed member which group removed them', async () => {
   const app = await renderMemberApp();
   app.api.removeMember(app.member);
 
-  await reopenApp(app);
+  await returnToApp(app);
 
   expect(getAlert('You were removed from Riverside School')).toBeOnTheScreen();
 });
 
-test.each(['Sign out', 'Request data deletion'])('offers "%s" before joining', async (name) => {
+it.each(['Sign out', 'Request data deletion'])('offers "%s" before joining', async (name) => {
   await renderJoinScreen();
 
   await pressButton('Account');

@@ -5,11 +5,11 @@ import {
   installFakeTimers,
   pressButton,
   renderApp,
-  reopenApp,
+  returnToApp,
   runAndFlush,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
 async function renderSetupScreen(protection = { accessibility: false, overlay: false }) {
   const app = await renderApp(createTestApp({ lockModule: { protection } }));
@@ -18,7 +18,7 @@ async function renderSetupScreen(protection = { accessibility: false, overlay: f
   return app;
 }
 
-test.each([
+it.each([
   { accessibility: false, overlay: true },
   { accessibility: true, overlay: false },
 ])('disables Continue with %j', async (protection) => {
@@ -27,7 +27,7 @@ test.each([
   expect(getButton('Continue')).toBeDisabled();
 });
 
-test('continues to Home without notifications or the camera', async () => {
+it('continues to Home without notifications or the camera', async () => {
   await renderSetupScreen({ accessibility: true, overlay: true });
 
   await pressButton('Continue');
@@ -35,7 +35,7 @@ test('continues to Home without notifications or the camera', async () => {
   expect(getHeading('Tap your block')).toBeOnTheScreen();
 });
 
-test.each([
+it.each([
   ['Agree and continue', 'accessibility'],
   ['No thanks', null],
 ])(
@@ -50,7 +50,7 @@ test.each([
   },
 );
 
-test('opens App info from the help for restricted settings', async () => {
+it('opens App info from the help for restricted settings', async () => {
   const app = await renderSetupScreen();
   await pressButton("Can't turn it on?");
 
@@ -59,16 +59,16 @@ test('opens App info from the help for restricted settings', async () => {
   expect(app.stores.lockModule.getState().settingsScreen).toBe('appInfo');
 });
 
-test('reads the permissions again on return to the app', async () => {
+it('reads the permissions again on return to the app', async () => {
   const app = await renderSetupScreen();
   app.controls.setDeviceState({ notificationPermission: 'granted' });
 
-  await reopenApp(app);
+  await returnToApp(app);
 
   expect(getButton('Notifications, Granted')).toBeOnTheScreen();
 });
 
-test('grants the optional camera through its prompt', async () => {
+it('grants the optional camera through its prompt', async () => {
   const app = await renderSetupScreen();
   await pressButton('Camera, Optional');
 

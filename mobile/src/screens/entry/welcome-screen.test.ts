@@ -9,18 +9,18 @@ import {
   pressButton,
   renderApp,
   renderMemberApp,
-  reopenApp,
+  returnToApp,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
-test('says that a block is needed', async () => {
+it('says that a block is needed', async () => {
   await renderApp(createTestApp());
 
   expect(screen.getByText(/You need a block/)).toBeOnTheScreen();
 });
 
-test('leads an account with no group to Join', async () => {
+it('leads an account with no group to Join', async () => {
   await renderApp(createTestApp());
 
   await pressButton('Sign in');
@@ -28,7 +28,7 @@ test('leads an account with no group to Join', async () => {
   expect(getHeading('Join your group')).toBeOnTheScreen();
 });
 
-test('marks the button as busy while signing in', async () => {
+it('marks the button as busy while signing in', async () => {
   const app = await renderApp(createTestApp());
   app.network.setFault('delayedResponse');
 
@@ -37,7 +37,7 @@ test('marks the button as busy while signing in', async () => {
   expect(getButton('Sign in')).toBeBusy();
 });
 
-test('reports a cancelled sign-in', async () => {
+it('reports a cancelled sign-in', async () => {
   const app = await renderApp(createTestApp());
   app.setSignInAccount(null);
 
@@ -46,7 +46,7 @@ test('reports a cancelled sign-in', async () => {
   expect(getAlert('Sign-in was cancelled.')).toBeOnTheScreen();
 });
 
-test('reports an unreachable server', async () => {
+it('reports an unreachable server', async () => {
   await renderApp(createTestApp({ device: { isOnline: false } }));
 
   await pressButton('Sign in');
@@ -54,11 +54,11 @@ test('reports an unreachable server', async () => {
   expect(getAlert(/Can't reach the server/)).toBeOnTheScreen();
 });
 
-test('returns with an explanation when the sign-in expires', async () => {
+it('returns with an explanation when the sign-in expires', async () => {
   const app = await renderMemberApp();
   app.api.expireSignIns();
 
-  await reopenApp(app);
+  await returnToApp(app);
 
   expect(getHeading(/Be here/)).toBeOnTheScreen();
   expect(getAlert('Your sign-in has expired')).toBeOnTheScreen();

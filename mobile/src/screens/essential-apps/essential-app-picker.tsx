@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { LaunchableApp } from '../../adapters/lock-module';
@@ -17,6 +17,7 @@ import { searchApps } from '../../domain/essential-apps';
 import { useServices } from '../../hooks/use-app-dependencies';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useEssentialAppSelection } from '../../hooks/use-essential-app-selection';
+import { DiscardGuard } from './discard-guard';
 import { EssentialAppRow } from './essential-app-row';
 
 interface EssentialAppPickerProps {
@@ -27,13 +28,15 @@ interface EssentialAppPickerProps {
 export function EssentialAppPicker({ apps, onSaved }: EssentialAppPickerProps): ReactElement {
   const { saveSelection } = useServices().essentialApps;
   const [query, setQuery] = useState('');
-  const { limit, sortedApps, packageNames, mustChooseAgain, togglePackage } =
+  const { limit, sortedApps, packageNames, hasChanges, mustChooseAgain, togglePackage } =
     useEssentialAppSelection(apps);
-  const save = useAsyncAction(async () => {
-    const result = await saveSelection(packageNames);
-    if (result === 'saved') onSaved();
-    return result;
-  });
+  const save = useAsyncAction(() => saveSelection(packageNames));
+
+  // Closing in an effect lets DiscardGuard render with the saved selection first.
+  const handleSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (save.result === 'saved') handleSaved();
+  }, [save.result]);
 
   return (
     <>
@@ -81,6 +84,7 @@ export function EssentialAppPicker({ apps, onSaved }: EssentialAppPickerProps): 
         )}
         <Button label="Save" isLoading={save.isPending} onPress={save.runAction} />
       </ScreenSection>
+      <DiscardGuard hasChanges={hasChanges} />
     </>
   );
 }

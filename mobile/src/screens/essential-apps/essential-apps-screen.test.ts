@@ -8,11 +8,11 @@ import {
   pressControl,
   renderLockedApp,
   renderMemberApp,
-  reopenApp,
+  returnToApp,
   runAndFlush,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
 async function renderPicker(exemptPackageLimit: number) {
   const app = await renderMemberApp({ exemptPackageLimit });
@@ -21,7 +21,7 @@ async function renderPicker(exemptPackageLimit: number) {
   return app;
 }
 
-test('saves the chosen app', async () => {
+it('saves the chosen app', async () => {
   await renderPicker(2);
   await pressControl('checkbox', 'Glucose Monitor');
 
@@ -30,7 +30,7 @@ test('saves the chosen app', async () => {
   expect(getButton('Essential apps, 1 of 2')).toBeOnTheScreen();
 });
 
-test('lists a saved app first', async () => {
+it('lists a saved app first', async () => {
   await renderPicker(1);
   await pressControl('checkbox', 'Speech Board');
   await pressButton('Save');
@@ -40,7 +40,7 @@ test('lists a saved app first', async () => {
   expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Speech Board');
 });
 
-test('disables the other apps at the limit', async () => {
+it('disables the other apps at the limit', async () => {
   await renderPicker(1);
 
   await pressControl('checkbox', 'Glucose Monitor');
@@ -48,7 +48,7 @@ test('disables the other apps at the limit', async () => {
   expect(screen.getByRole('checkbox', { name: 'Chatter' })).toBeDisabled();
 });
 
-test('filters the apps by name', async () => {
+it('filters the apps by name', async () => {
   await renderPicker(1);
 
   await runAndFlush(() =>
@@ -58,7 +58,7 @@ test('filters the apps by name', async () => {
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('Glucose Monitor');
 });
 
-test('cannot be opened while locked', async () => {
+it('cannot be opened while locked', async () => {
   await renderLockedApp({ exemptPackageLimit: 1 });
 
   await openTab('Settings');
@@ -66,14 +66,46 @@ test('cannot be opened while locked', async () => {
   expect(getButton('Essential apps, Not while locked')).toBeDisabled();
 });
 
-test('asks to choose again after the limit is lowered', async () => {
+it('asks to choose again after the limit is lowered', async () => {
   const app = await renderPicker(2);
   await pressControl('checkbox', 'Glucose Monitor');
   await pressControl('checkbox', 'Hearing Aid');
   await pressButton('Save');
   app.member.exemptPackageLimit = 1;
 
-  await reopenApp(app);
+  await returnToApp(app);
 
   expect(getButton('Essential apps, Choose again')).toBeOnTheScreen();
+});
+
+describe('Back', () => {
+  async function pressBackWithUnsavedChoice() {
+    await renderPicker(1);
+    await pressControl('checkbox', 'Glucose Monitor');
+    await pressButton('Back');
+  }
+
+  it('closes the picker at once when nothing has changed', async () => {
+    await renderPicker(1);
+
+    await pressButton('Back');
+
+    expect(getButton('Essential apps, 0 of 1')).toBeOnTheScreen();
+  });
+
+  it('keeps an unsaved choice on "Keep choosing"', async () => {
+    await pressBackWithUnsavedChoice();
+
+    await pressButton('Keep choosing');
+
+    expect(screen.getByRole('checkbox', { name: 'Glucose Monitor' })).toBeChecked();
+  });
+
+  it('saves nothing on "Discard changes"', async () => {
+    await pressBackWithUnsavedChoice();
+
+    await pressButton('Discard changes');
+
+    expect(getButton('Essential apps, 0 of 1')).toBeOnTheScreen();
+  });
 });

@@ -16,7 +16,7 @@ import {
   tapTag,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
 /** A lock at 8:00 on a day of January 2027. The tests run on Thursday the 14th. */
 function buildPastLock(dayOfMonth: number, minutes: number, overrides: Partial<PastLock> = {}) {
@@ -35,20 +35,20 @@ function pullToRefresh() {
   return runAndFlush(() => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
 }
 
-test('shows "No locks yet" for an empty history', async () => {
+it('shows "No locks yet" for an empty history', async () => {
   await renderHistory([]);
 
   expect(getHeading('No locks yet')).toBeOnTheScreen();
 });
 
-test('groups locks by day, newest first', async () => {
+it('groups locks by day, newest first', async () => {
   await renderHistory([buildPastLock(11, 30), buildPastLock(14, 30), buildPastLock(13, 30)]);
 
   const headings = screen.getAllByRole('heading').map((heading) => heading.props.children);
   expect(headings).toEqual(['History', 'Today', 'Yesterday', 'Monday 11 Jan']);
 });
 
-test.each([
+it.each([
   ['tap', 'Tap'],
   ['schedule', 'Schedule'],
   ['timeout', 'Timeout'],
@@ -59,7 +59,7 @@ test.each([
   expect(getButton(expectedLabel)).toHaveTextContent(/Library.*8:00 – 8:52.*52 min/);
 });
 
-test('marks a lock that has not been uploaded', async () => {
+it('marks a lock that has not been uploaded', async () => {
   const app = await renderLockedApp();
   app.network.setFault('serverError');
   await advanceMinutes(app, 5);
@@ -71,7 +71,7 @@ test('marks a lock that has not been uploaded', async () => {
   expect(getButton('Library')).toHaveTextContent(/Not uploaded yet/);
 });
 
-test('explains an interrupted lock in its detail sheet', async () => {
+it('explains an interrupted lock in its detail sheet', async () => {
   await renderHistory([buildPastLock(13, 52, { interrupted: true })]);
 
   await pressButton('Interrupted');
@@ -79,7 +79,7 @@ test('explains an interrupted lock in its detail sheet', async () => {
   expect(getAlert('Lock protection was off for part of this lock.')).toBeOnTheScreen();
 });
 
-test('pages back to a week in an earlier month', async () => {
+it('pages back to a week in an earlier month', async () => {
   await renderHistory([buildPastLock(-1, 45), buildPastLock(14, 30)]);
 
   await pressButton('Previous week');
@@ -88,7 +88,7 @@ test('pages back to a week in an earlier month', async () => {
   expect(screen.getByText('28 Dec – 3 Jan · 1 lock')).toBeOnTheScreen();
 });
 
-test.each(['Previous week', 'Next week'])(
+it.each(['Previous week', 'Next week'])(
   'disables "%s" when every lock is in this week',
   async (name) => {
     await renderHistory([buildPastLock(14, 30)]);
@@ -97,7 +97,7 @@ test.each(['Previous week', 'Next week'])(
   },
 );
 
-test("narrows the list to a bar's day", async () => {
+it("narrows the list to a bar's day", async () => {
   await renderHistory([buildPastLock(12, 45), buildPastLock(14, 30)]);
 
   await pressButton('Tuesday, 45 min');
@@ -105,7 +105,7 @@ test("narrows the list to a bar's day", async () => {
   expect(getButton('Library')).toHaveTextContent(/45 min/);
 });
 
-test('downloads locks on pull to refresh', async () => {
+it('downloads locks on pull to refresh', async () => {
   const app = await renderHistory([]);
   addPastLock(app, buildPastLock(13, 52));
 
@@ -114,7 +114,7 @@ test('downloads locks on pull to refresh', async () => {
   expect(getButton('Library')).toBeOnTheScreen();
 });
 
-test('keeps the list when a refresh fails', async () => {
+it('keeps the list when a refresh fails', async () => {
   const app = await renderHistory([buildPastLock(13, 52)]);
   app.network.setFault('serverError');
 

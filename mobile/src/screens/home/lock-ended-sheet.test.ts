@@ -8,12 +8,12 @@ import {
   pressButton,
   renderApp,
   renderLockedApp,
-  reopenApp,
+  returnToApp,
   runAndFlush,
   tapTag,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
 async function renderAfterScheduledEnd() {
   const app = await createMemberTestApp();
@@ -24,7 +24,7 @@ async function renderAfterScheduledEnd() {
   return app;
 }
 
-test('shows the duration after a tap', async () => {
+it('shows the duration after a tap', async () => {
   const app = await renderLockedApp();
   await advanceMinutes(app, 25);
 
@@ -35,13 +35,13 @@ test('shows the duration after a tap', async () => {
   );
 });
 
-test('explains a scheduled end', async () => {
+it('explains a scheduled end', async () => {
   await renderAfterScheduledEnd();
 
   expect(screen.getByText(/The Library schedule ended at 10:00/)).toBeOnTheScreen();
 });
 
-test('explains a timeout when the countdown reaches zero', async () => {
+it('explains a timeout when the countdown reaches zero', async () => {
   const app = await renderLockedApp();
   app.controls.advanceTime(12 * 3_600_000 - 2000);
 
@@ -50,16 +50,16 @@ test('explains a timeout when the countdown reaches zero', async () => {
   expect(screen.getByText(/reached the 12-hour limit at 21:02/)).toBeOnTheScreen();
 });
 
-test('explains a remote release', async () => {
+it('explains a remote release', async () => {
   const app = await renderLockedApp();
   app.api.listLockSessions().forEach(({ id }) => app.api.releaseLockSession(id));
 
-  await reopenApp(app);
+  await returnToApp(app);
 
   expect(screen.getByText(/Your group released your Library lock/)).toBeOnTheScreen();
 });
 
-test('closes with Done', async () => {
+it('closes with Done', async () => {
   await renderAfterScheduledEnd();
 
   await pressButton('Done');
@@ -67,7 +67,7 @@ test('closes with Done', async () => {
   expect(screen.queryByText('Unlocked after')).not.toBeOnTheScreen();
 });
 
-test('asks before locking on a tap that follows a scheduled end', async () => {
+it('asks before locking on a tap that follows a scheduled end', async () => {
   const app = await renderAfterScheduledEnd();
 
   await tapTag(app, app.blocks.library.payload);
@@ -75,7 +75,7 @@ test('asks before locking on a tap that follows a scheduled end', async () => {
   expect(getHeading('Your lock has already ended')).toBeOnTheScreen();
 });
 
-test('locks with "Lock again"', async () => {
+it('locks with "Lock again"', async () => {
   const app = await renderAfterScheduledEnd();
   await tapTag(app, app.blocks.library.payload);
 

@@ -8,14 +8,14 @@ import {
   renderApp,
   renderLockedApp,
   renderMemberApp,
-  reopenApp,
+  returnToApp,
   runAndFlush,
   tapTag,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
-test('shows the block, the start and the 12-hour limit', async () => {
+it('shows the block, the start and the 12-hour limit', async () => {
   await renderLockedApp();
 
   expect(getHeading('Library')).toBeOnTheScreen();
@@ -23,7 +23,13 @@ test('shows the block, the start and the 12-hour limit', async () => {
   expect(screen.getByLabelText('12-hour limit: 21:02')).toBeOnTheScreen();
 });
 
-test('counts down to a scheduled end', async () => {
+it('says that calls and SMS still work', async () => {
+  await renderLockedApp();
+
+  expect(screen.getByText('Calls and SMS still work')).toBeOnTheScreen();
+});
+
+it('counts down to a scheduled end', async () => {
   const app = await createMemberTestApp();
   app.blocks.library.defaultLockMinutes = 58;
   await renderApp(app);
@@ -34,7 +40,7 @@ test('counts down to a scheduled end', async () => {
   expect(screen.getByRole('timer', { name: '58 minutes left' })).toBeOnTheScreen();
 });
 
-test("follows the phone's 12-hour setting", async () => {
+it("follows the phone's 12-hour setting", async () => {
   const app = await renderMemberApp();
   app.controls.setDeviceState({ uses24HourFormat: false });
 
@@ -43,13 +49,13 @@ test("follows the phone's 12-hour setting", async () => {
   expect(screen.getByLabelText('12-hour limit: 9:02 pm')).toBeOnTheScreen();
 });
 
-test('has no button but the one that opens the Scanner', async () => {
+it('has no button but the one that opens the Scanner', async () => {
   await renderLockedApp();
 
   expect(screen.getByRole('button')).toHaveAccessibleName('Use the QR instead');
 });
 
-test('stays locked after a tap on another block', async () => {
+it('stays locked after a tap on another block', async () => {
   const app = await renderLockedApp();
 
   await tapTag(app, app.blocks.scienceLab.payload);
@@ -58,7 +64,7 @@ test('stays locked after a tap on another block', async () => {
   expect(screen.getByText('Locked')).toBeOnTheScreen();
 });
 
-test('warns when protection is turned off', async () => {
+it('warns when protection is turned off', async () => {
   const app = await renderLockedApp();
 
   await runAndFlush(() => app.controls.setProtection({ accessibility: false }));
@@ -66,11 +72,11 @@ test('warns when protection is turned off', async () => {
   expect(getAlert('Lock protection off')).toBeOnTheScreen();
 });
 
-test('stays locked and says so when the sign-in expires', async () => {
+it('stays locked and says so when the sign-in expires', async () => {
   const app = await renderLockedApp();
   app.api.expireSignIns();
 
-  await reopenApp(app);
+  await returnToApp(app);
 
   expect(getAlert('Your sign-in has expired')).toBeOnTheScreen();
   expect(screen.getByText('Locked')).toBeOnTheScreen();
@@ -84,7 +90,7 @@ describe('countdown', () => {
     );
   }
 
-  test('advances each second', async () => {
+  it('advances each second', async () => {
     await renderLockedApp();
 
     await runAndFlush(() => jest.advanceTimersByTime(1000));
@@ -92,7 +98,7 @@ describe('countdown', () => {
     expect(screen.getByRole('timer')).toHaveTextContent(/11:59:59/);
   });
 
-  test('re-renders nothing but itself', async () => {
+  it('re-renders nothing but itself', async () => {
     await renderLockedApp();
     await runAndFlush(() => jest.advanceTimersByTime(1000));
     // An element receives a new props object whenever the component that owns it renders.

@@ -18,8 +18,9 @@ export function ReaderActions(): ReactElement {
   const isLocked = useIsLocked();
   const openScanner = (): void => navigation.navigate('BlockScanner');
 
-  if (readMethod === 'nfc')
+  if (readMethod === 'nfc') {
     return <Button label="Use the QR instead" icon="scan" variant="text" onPress={openScanner} />;
+  }
   return (
     <Column gap="xs" style={styles.actions}>
       <Button

@@ -1,23 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../../../../dev/test-app/create-test-app';
+import { silenceWarnings } from '../../services/testing/silence-warnings';
 import {
   advanceMinutes,
   getAlert,
   getButton,
+  getHeading,
   installFakeTimers,
   openTab,
   pressButton,
   renderApp,
   renderLockedApp,
   renderMemberApp,
+  returnToApp,
   runAndFlush,
   tapTag,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
-test.each([
+it.each([
   ['disabled', /NFC is off/],
   ['unsupported', /This phone has no NFC/],
 ] as const)('offers the Scanner when NFC is %s', async (nfcState, expectedText) => {
@@ -29,7 +32,7 @@ test.each([
   expect(getButton('Scan QR')).toBeOnTheScreen();
 });
 
-test('opens the NFC settings when NFC is off', async () => {
+it('opens the NFC settings when NFC is off', async () => {
   const app = await renderMemberApp();
   await runAndFlush(() => app.controls.setDeviceState({ nfcState: 'disabled' }));
 
@@ -38,7 +41,7 @@ test('opens the NFC settings when NFC is off', async () => {
   expect(app.stores.lockModule.getState().settingsScreen).toBe('nfc');
 });
 
-test('stops the reader on another tab', async () => {
+it('stops the reader on another tab', async () => {
   const app = await renderMemberApp();
 
   await openTab('Settings');
@@ -46,7 +49,7 @@ test('stops the reader on another tab', async () => {
   expect(app.stores.device.getState().isReaderActive).toBe(false);
 });
 
-test.each([
+it.each([
   ['https://example.com', 'Not a lock block'],
   [
     'blk1:99999999-9999-4999-8999-999999999999:0123abcd',
@@ -60,7 +63,7 @@ test.each([
   expect(getAlert(expectedMessage)).toBeOnTheScreen();
 });
 
-test("shows today's and this week's totals", async () => {
+it("shows today's and this week's totals", async () => {
   await renderMemberApp({
     pastLocks: [
       { startedAtMs: new Date(2027, 0, 14, 8).getTime(), durationMs: 50 * 60_000 },
@@ -72,7 +75,7 @@ test("shows today's and this week's totals", async () => {
   expect(screen.getByLabelText('This week: 2 h 5 min')).toBeOnTheScreen();
 });
 
-test('says that locks still work offline', async () => {
+it('says that locks still work offline', async () => {
   const app = await renderMemberApp();
 
   await runAndFlush(() => app.controls.setDeviceState({ isOnline: false }));
@@ -80,7 +83,7 @@ test('says that locks still work offline', async () => {
   expect(getAlert('Offline. Locks still work and upload later.')).toBeOnTheScreen();
 });
 
-test('counts the locks that are waiting to upload', async () => {
+it('counts the locks that are waiting to upload', async () => {
   const app = await renderLockedApp();
   app.network.setFault('serverError');
   await advanceMinutes(app, 5);
@@ -91,19 +94,54 @@ test('counts the locks that are waiting to upload', async () => {
   expect(getAlert('1 lock waiting to upload')).toBeOnTheScreen();
 });
 
-test('says when the blocks have not been downloaded', async () => {
-  const protection = { accessibility: true, overlay: true };
-  const app = await renderApp(createTestApp({ lockModule: { protection } }));
-  app.api.addMember(app.organisation, app.account);
-  app.network.setFault('serverError', 'GET /blocks/checks');
+describe('before the blocks are downloaded', () => {
+  async function renderWithoutBlockChecks() {
+    const protection = { accessibility: true, overlay: true };
+    const app = await renderApp(createTestApp({ lockModule: { protection } }));
+    app.api.addMember(app.organisation, app.account);
+    app.network.setFault('serverError', 'GET /blocks/checks');
+    await pressButton('Sign in');
+    await pressButton('Continue');
+    return app;
+  }
 
-  await pressButton('Sign in');
-  await pressButton('Continue');
+  it('says so in a banner', async () => {
+    await renderWithoutBlockChecks();
 
-  expect(getAlert('Blocks not downloaded yet')).toBeOnTheScreen();
+    expect(getAlert('Blocks not downloaded yet')).toBeOnTheScreen();
+  });
+
+  it('answers a tap by asking to connect', async () => {
+    const app = await renderWithoutBlockChecks();
+
+    await tapTag(app, app.blocks.library.payload);
+
+    expect(getAlert(/Connect to download your group's blocks/)).toBeOnTheScreen();
+  });
 });
 
-test('leads to a permission that was lost', async () => {
+it('still shows the prompt in a group with no blocks', async () => {
+  const app = await renderMemberApp();
+  app.blocks.library.isRetired = true;
+  app.blocks.scienceLab.isRetired = true;
+
+  await returnToApp(app);
+
+  expect(getAlert('Your group has no blocks yet')).toBeOnTheScreen();
+  expect(getHeading('Tap your block')).toBeOnTheScreen();
+});
+
+it('asks for another tap when a lock cannot be saved', async () => {
+  silenceWarnings();
+  const app = await renderMemberApp();
+  app.controls.setDeviceState({ isStorageFull: true });
+
+  await tapTag(app, app.blocks.library.payload);
+
+  expect(getAlert("That didn't save. Try the block again")).toBeOnTheScreen();
+});
+
+it('leads to a permission that was lost', async () => {
   const app = await renderMemberApp();
   await runAndFlush(() => app.controls.setProtection({ overlay: false }));
 

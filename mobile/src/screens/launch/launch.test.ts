@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMemberTestApp, createTestApp } from '../../../../dev/test-app/create-test-app';
+import { silenceWarnings } from '../../services/testing/silence-warnings';
 import {
   getHeading,
   installFakeTimers,
   pressButton,
   renderApp,
   renderLockedApp,
-  reopenApp,
+  returnToApp,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
-afterEach(() => jest.restoreAllMocks());
+installFakeTimers();
 
 describe('launch', () => {
-  test('opens on Home for a signed-in member who is offline', async () => {
+  it('opens on Home for a signed-in member who is offline', async () => {
     const app = await createMemberTestApp();
     app.controls.setDeviceState({ isOnline: false });
 
@@ -23,7 +23,19 @@ describe('launch', () => {
     expect(getHeading('Tap your block')).toBeOnTheScreen();
   });
 
-  test('keeps the splash screen up, with nothing behind it, while storage is being read', async () => {
+  it('opens on the lock when the stored account is unreadable', async () => {
+    silenceWarnings();
+    const app = await renderLockedApp();
+    screen.unmount();
+    app.controls.setDeviceState({ isOnline: false });
+    app.stores.storage.setState({ account: '{"formatVersion":1,"val' });
+
+    await renderApp(app);
+
+    expect(screen.getByText('Tap the same block to unlock.')).toBeOnTheScreen();
+  });
+
+  it('keeps the splash screen up, with nothing behind it, while storage is being read', async () => {
     const app = await createMemberTestApp();
     const hideSplashScreen = jest.spyOn(app.adapters.appLifecycle, 'hideSplashScreen');
     jest.spyOn(app.adapters.storage, 'getItem').mockReturnValue(new Promise(jest.fn()));
@@ -34,7 +46,7 @@ describe('launch', () => {
     expect(screen.queryByRole('heading')).not.toBeOnTheScreen();
   });
 
-  test('hides the splash screen once the first screen is ready', async () => {
+  it('hides the splash screen once the first screen is ready', async () => {
     const app = createTestApp();
     const hideSplashScreen = jest.spyOn(app.adapters.appLifecycle, 'hideSplashScreen');
 
@@ -43,9 +55,9 @@ describe('launch', () => {
     expect(hideSplashScreen).toHaveBeenCalledTimes(1);
   });
 
-  test('recovers from a failed storage read with "Try again"', async () => {
+  it('recovers from a failed storage read with "Try again"', async () => {
     const app = await createMemberTestApp();
-    jest.spyOn(console, 'warn').mockImplementation();
+    silenceWarnings();
     jest.spyOn(app.adapters.storage, 'getItem').mockRejectedValueOnce(new Error('Read failed'));
     await renderApp(app);
 
@@ -64,19 +76,19 @@ describe('error boundary', () => {
       .mockImplementation(() => {
         throw new Error('Render failed');
       });
-    await reopenApp(app);
+    await returnToApp(app);
     failingRead.mockRestore();
     return app;
   }
 
-  test('keeps the lock while it shows the error', async () => {
+  it('keeps the lock while it shows the error', async () => {
     const app = await renderCrashedLockedApp();
 
     expect(screen.getByText(/Your lock is still on/)).toBeOnTheScreen();
     expect(await app.lockModule.getLockStatus()).toMatchObject({ end: null });
   });
 
-  test('leads back to the running countdown', async () => {
+  it('leads back to the running countdown', async () => {
     await renderCrashedLockedApp();
 
     await pressButton('Back to Hushblock');

@@ -4,10 +4,11 @@ import type { ReactElement } from 'react';
 import { FailureBanner } from '../../components/common/failure-banner';
 import { StatusView } from '../../components/common/status-view';
 import { Button } from '../../components/ui/button';
+import { canUnlockByNfc } from '../../domain/read-method';
 import { useServices } from '../../hooks/use-app-dependencies';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useDeviceState } from '../../hooks/use-device';
-import { useIsLocked } from '../../hooks/use-lock';
+import { useActiveLockSession } from '../../hooks/use-lock';
 import type { ScannerState } from '../../hooks/use-scanner';
 
 /** Explains why the camera is not running. */
@@ -54,13 +55,13 @@ function RecoveryButton(): ReactElement {
   const navigation = useNavigation();
   const { permissions, reader } = useServices();
   const { nfcState } = useDeviceState();
-  const isLocked = useIsLocked();
+  const lockSession = useActiveLockSession();
   const switchToNfc = useAsyncAction(async () => {
     await reader.setPreferredReadMethod('nfc');
     navigation.goBack();
   });
 
-  if (!isLocked || nfcState !== 'enabled') {
+  if (!canUnlockByNfc(nfcState, lockSession)) {
     return <Button label="Open settings" onPress={() => permissions.openSettings('appInfo')} />;
   }
   return (

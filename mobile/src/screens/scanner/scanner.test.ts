@@ -12,7 +12,7 @@ import {
   runAndFlush,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
 async function renderScanner(deviceState: Partial<FakeDeviceState> = {}) {
   const app = await createMemberTestApp();
@@ -22,7 +22,7 @@ async function renderScanner(deviceState: Partial<FakeDeviceState> = {}) {
   return app;
 }
 
-test('locks once when the camera reads the same code in two frames', async () => {
+it('locks once when the camera reads the same code in two frames', async () => {
   const app = await renderScanner();
 
   await runAndFlush(() => {
@@ -33,13 +33,13 @@ test('locks once when the camera reads the same code in two frames', async () =>
   expect(screen.getByText('Scan the same block to unlock.')).toBeOnTheScreen();
 });
 
-test('explains the camera while the permission prompt is showing', async () => {
+it('explains the camera while the permission prompt is showing', async () => {
   await renderScanner({ cameraPermission: 'requestable' });
 
   expect(getHeading('Allow the camera')).toBeOnTheScreen();
 });
 
-test('starts scanning once the camera is allowed', async () => {
+it('starts scanning once the camera is allowed', async () => {
   const app = await renderScanner({ cameraPermission: 'requestable' });
 
   await runAndFlush(() => app.controls.answerPermissionPrompt(true));
@@ -47,7 +47,7 @@ test('starts scanning once the camera is allowed', async () => {
   expect(screen.getByText('Point the camera at the QR on the block.')).toBeOnTheScreen();
 });
 
-test('opens App info when the camera is denied', async () => {
+it('opens App info when the camera is denied', async () => {
   const app = await renderScanner({ cameraPermission: 'blocked' });
 
   await pressButton('Open settings');
@@ -55,7 +55,7 @@ test('opens App info when the camera is denied', async () => {
   expect(app.stores.lockModule.getState().settingsScreen).toBe('appInfo');
 });
 
-test('leads a locked member back to NFC when the camera is denied', async () => {
+it('leads a locked member back to NFC when the camera is denied', async () => {
   const app = await renderLockedApp();
   app.controls.setDeviceState({ cameraPermission: 'blocked' });
   await pressButton('Use the QR instead');
@@ -65,7 +65,21 @@ test('leads a locked member back to NFC when the camera is denied', async () => 
   expect(app.stores.device.getState().isReaderActive).toBe(true);
 });
 
-test('retries a camera that was unavailable', async () => {
+it('opens App info when the camera is denied during a lock started by QR', async () => {
+  const app = await renderScanner();
+  await runAndFlush(() => app.controls.showQrCode(app.blocks.library.payload));
+  app.controls.showQrCode(null);
+  await runAndFlush(() =>
+    app.controls.setDeviceState({ nfcState: 'enabled', cameraPermission: 'blocked' }),
+  );
+  await pressButton('Use the QR instead');
+
+  await pressButton('Open settings');
+
+  expect(app.stores.lockModule.getState().settingsScreen).toBe('appInfo');
+});
+
+it('retries a camera that was unavailable', async () => {
   const app = await renderScanner({ isCameraAvailable: false });
   app.controls.setDeviceState({ isCameraAvailable: true });
 
@@ -74,7 +88,7 @@ test('retries a camera that was unavailable', async () => {
   expect(getButton('Turn torch on')).toBeOnTheScreen();
 });
 
-test('switches the torch', async () => {
+it('switches the torch', async () => {
   await renderScanner();
 
   await pressButton('Turn torch on');

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SectionTitle } from '../../components/common/section-title';
 import { readMethodLabels } from '../../config/lock-labels';
 import { useDeviceState, useIsProtectionOn, useReadMethod } from '../../hooks/use-device';
-import { useEssentialAppAllowance } from '../../hooks/use-essential-app-selection';
+import { useEssentialAppAllowance } from '../../hooks/use-essential-app-allowance';
 import { useIsLocked } from '../../hooks/use-lock';
 import { ReadMethodSheet } from './read-method-sheet';
 import { SettingsRow, type SettingsRowProps } from './settings-row';

@@ -15,7 +15,7 @@ import {
   renderMemberApp,
 } from '../testing/render-app';
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
 async function renderSettings() {
   const app = await renderMemberApp();
@@ -23,7 +23,7 @@ async function renderSettings() {
   return app;
 }
 
-test.each(['Maya Okafor', 'maya@example.com', 'Riverside School', 'Hushblock 1.0.0'])(
+it.each(['Maya Okafor', 'maya@example.com', 'Riverside School', 'Hushblock 1.0.0'])(
   'shows "%s"',
   async (text) => {
     await renderSettings();
@@ -32,7 +32,7 @@ test.each(['Maya Okafor', 'maya@example.com', 'Riverside School', 'Hushblock 1.0
   },
 );
 
-test.each(['Set up a block', 'Essential apps'])(
+it.each(['Set up a block', 'Essential apps'])(
   'hides "%s" from an ordinary member',
   async (name) => {
     await renderSettings();
@@ -41,7 +41,7 @@ test.each(['Set up a block', 'Essential apps'])(
   },
 );
 
-test('switches Home to the QR', async () => {
+it('switches Home to the QR', async () => {
   await renderSettings();
   await pressButton('Lock with, NFC');
 
@@ -52,7 +52,7 @@ test('switches Home to the QR', async () => {
   expect(getButton('Scan QR')).toBeOnTheScreen();
 });
 
-test('signs out after a confirmation', async () => {
+it('signs out after a confirmation', async () => {
   await renderSettings();
   await pressButton('Sign out');
 
@@ -61,7 +61,7 @@ test('signs out after a confirmation', async () => {
   expect(getButton('Sign in')).toBeOnTheScreen();
 });
 
-test('disables sign-out, with its reason, while locked', async () => {
+it('disables sign-out, with its reason, while locked', async () => {
   await renderLockedApp();
 
   await openTab('Settings');
@@ -76,7 +76,7 @@ describe('data deletion', () => {
     return app;
   }
 
-  test('sends nothing when cancelled', async () => {
+  it('sends nothing when cancelled', async () => {
     const app = await renderDeletionSheet();
 
     await pressButton('Cancel');
@@ -84,7 +84,16 @@ describe('data deletion', () => {
     expect(app.account.deletionRequestedAt).toBeNull();
   });
 
-  test('confirms the request', async () => {
+  it('marks the button as busy while sending', async () => {
+    const app = await renderDeletionSheet();
+    app.network.setFault('delayedResponse');
+
+    await pressButton('Delete my data');
+
+    expect(getButton('Delete my data')).toBeBusy();
+  });
+
+  it('confirms the request', async () => {
     await renderDeletionSheet();
 
     await pressButton('Delete my data');
@@ -92,7 +101,7 @@ describe('data deletion', () => {
     expect(getHeading('Deletion requested')).toBeOnTheScreen();
   });
 
-  test('can be sent again after a failure', async () => {
+  it('can be sent again after a failure', async () => {
     const app = await renderDeletionSheet();
     app.network.setFault('captivePortal');
 
@@ -112,13 +121,13 @@ describe('"What your group sees"', () => {
     await pressButton('What your group sees');
   }
 
-  test("states the organisation's retention", async () => {
+  it("states the organisation's retention", async () => {
     await renderPrivacyScreen({ retentionMonths: 6 });
 
     expect(screen.getByText('Locks are kept for 6 months')).toBeOnTheScreen();
   });
 
-  test.each([
+  it.each([
     ['school', 'Your classes'],
     ['company', 'Your teams'],
   ] as const)('lists the rosters of a %s as "%s"', async (type, expectedTitle) => {
@@ -127,7 +136,7 @@ describe('"What your group sees"', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  test('lists no rosters for a family', async () => {
+  it('lists no rosters for a family', async () => {
     await renderPrivacyScreen({ type: 'family' });
 
     expect(screen.queryByText(/Your (classes|teams)/)).not.toBeOnTheScreen();

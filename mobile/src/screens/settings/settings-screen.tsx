@@ -27,11 +27,13 @@ export function SettingsScreen(): ReactElement {
         <PhoneSection />
         <View>
           <SectionTitle>Privacy and account</SectionTitle>
-          <SettingsRow
-            icon="eye"
-            label="What your group sees"
-            onPress={() => navigation.navigate('Privacy')}
-          />
+          {membership && (
+            <SettingsRow
+              icon="eye"
+              label="What your group sees"
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          )}
           <AccountRows />
         </View>
         <Text variant="small" color="textMuted" align="center">

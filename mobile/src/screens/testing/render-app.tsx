@@ -9,18 +9,17 @@ import {
 import { AppRoot } from '../../app-root';
 
 /** Thursday 14 January 2027, 9:02 in the local timezone. */
-export const START_TIME = new Date(2027, 0, 14, 9, 2);
+const START_TIME = new Date(2027, 0, 14, 9, 2);
 
 const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 412, height: 915 },
   insets: { top: 40, right: 0, bottom: 20, left: 0 },
 };
 
-// With an empty cache, the first render also transforms React Native's lazily loaded modules.
-jest.setTimeout(60_000);
-
+/** Call it at the top of a test file. */
 export function installFakeTimers() {
-  jest.useFakeTimers({ now: START_TIME });
+  beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
+  afterEach(() => jest.restoreAllMocks());
 }
 
 /** Runs the pending promises, due timers and renders. */
@@ -66,7 +65,7 @@ export function advanceMinutes(app: TestApp, minutes: number) {
 }
 
 /** Leaves the app and returns, which makes it read permissions and sync. */
-export async function reopenApp(app: TestApp) {
+export async function returnToApp(app: TestApp) {
   await runAndFlush(() => app.controls.openApp('launcher'));
   await runAndFlush(() => app.controls.openApp('hushblock'));
 }
