@@ -1,3 +1,4 @@
+import asyncio
 from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -15,8 +16,13 @@ class AppContext:
     clock: Clock
     engine: AsyncEngine
     session_factory: SessionFactory
+    phone_request_semaphore: asyncio.Semaphore
 
 
 def create_context(settings: Settings, clock: Clock) -> AppContext:
     engine = create_engine(settings)
-    return AppContext(settings, clock, engine, create_session_factory(engine))
+    # One connection stays available to the panel during a burst of phone requests.
+    phone_request_semaphore = asyncio.Semaphore(settings.database_pool_size - 1)
+    return AppContext(
+        settings, clock, engine, create_session_factory(engine), phone_request_semaphore
+    )

@@ -1,5 +1,6 @@
 """Request dependencies. All are async, because FastAPI runs a synchronous one in a thread."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
@@ -8,6 +9,8 @@ from fastapi import Depends, Request
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from hushblock.context import AppContext
+
+QUEUE_TIMEOUT_SECONDS = 30
 
 
 async def get_context(request: Request) -> AppContext:
@@ -28,6 +31,22 @@ async def open_db_session(context: Context) -> AsyncIterator[AsyncSession]:
         yield db_session
         await db_session.commit()
 
+
+async def queue_phone_request(context: Context) -> AsyncIterator[None]:
+    """Admit requests in order of arrival, for routes that a whole school calls at once.
+
+    The connection pool lets a new request overtake waiting ones, so after a bulk release some
+    phones would get their command only after all the others had uploaded their ends.
+    """
+    async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+        await context.phone_request_semaphore.acquire()
+    try:
+        yield
+    finally:
+        context.phone_request_semaphore.release()
+
+
+PHONE_REQUEST_QUEUE = Depends(queue_phone_request, scope="function")
 
 Now = Annotated[datetime, Depends(get_current_time)]
 

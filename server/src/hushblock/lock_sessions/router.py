@@ -3,14 +3,14 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from hushblock.auth.dependencies import MemberCaller, PhoneCallerIncludingRemoved
-from hushblock.dependencies import DbSession, Now
+from hushblock.dependencies import PHONE_REQUEST_QUEUE, DbSession, Now
 from hushblock.lock_sessions import history, sync
 from hushblock.lock_sessions.schemas import HistoryPage, HistoryQuery, SyncRequest, SyncResponse
 
 router = APIRouter(tags=["lock_sessions"])
 
 
-@router.post("/sessions/sync")
+@router.post("/sessions/sync", dependencies=[PHONE_REQUEST_QUEUE])
 async def sync_lock_sessions(
     db_session: DbSession, caller: PhoneCallerIncludingRemoved, body: SyncRequest, now: Now
 ) -> SyncResponse:

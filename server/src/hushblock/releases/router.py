@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from sse_starlette import EventSourceResponse
 
 from hushblock.auth.dependencies import DeviceCaller, PhoneCaller, StaffOrAdminCaller
-from hushblock.dependencies import DbSession, Now
+from hushblock.dependencies import PHONE_REQUEST_QUEUE, DbSession, Now
 from hushblock.events.dependencies import PING_INTERVAL_SECONDS, CurrentEventBroker
 from hushblock.releases import bulk, delivery, service
 from hushblock.releases.schemas import (
@@ -21,7 +21,7 @@ from hushblock.releases.stream import generate_release_events
 router = APIRouter(tags=["releases"])
 
 
-@router.get("/releases/pending")
+@router.get("/releases/pending", dependencies=[PHONE_REQUEST_QUEUE])
 async def list_pending_releases(
     db_session: DbSession,
     caller: PhoneCaller,
@@ -32,7 +32,9 @@ async def list_pending_releases(
     return await delivery.list_pending_releases(db_session, caller, query, now)
 
 
-@router.post("/releases/acknowledge", status_code=HTTPStatus.NO_CONTENT)
+@router.post(
+    "/releases/acknowledge", status_code=HTTPStatus.NO_CONTENT, dependencies=[PHONE_REQUEST_QUEUE]
+)
 async def acknowledge_releases(
     db_session: DbSession, caller: PhoneCaller, body: ReleaseAcknowledgement, now: Now
 ) -> None:
