@@ -46,3 +46,37 @@ test('Writing a sticker', async ({ phone, organisation, captureState, captureCro
   await phone.getButton('Done').click();
   await captureCrowdedState('block-list', 'Sticker written');
 });
+
+test('Failures after writing a sticker', async ({
+  phone,
+  organisation,
+  captureState,
+  captureCrowdedState,
+}) => {
+  const block = await organisation.addBlock('Library');
+  await phone.setUpMember(organisation.administrator);
+  await phone.openTab('Settings');
+  await phone.getButton('Set up a block').click();
+  await phone.getButton(/Library/).click();
+
+  await phone.setDeviceState({ isOnline: false });
+  await phone.holdSticker('blank');
+  await captureCrowdedState('tag-not-saved', 'Not shown in the web panel yet');
+
+  await phone.getButton('Make read-only').click();
+  await phone.getButton('Make read-only for good').click();
+  await phone.holdSticker('blank');
+  await captureState('tag-different', 'a different sticker');
+
+  await phone.getButton('Try again').click();
+  await phone.holdSticker({ ...STICKERS.blank, text: block.payload, canMakeReadOnly: false });
+  await captureState('tag-read-only-unsupported', "can't be made read-only");
+
+  await phone.page.evaluate(() => {
+    Object.assign(window.previewPhone?.adapters.nfcWriter ?? {}, {
+      waitForTag: () => Promise.reject(new Error('The NFC service is unavailable')),
+    });
+  });
+  await phone.getButton('Write another sticker').click();
+  await captureState('tag-nfc-unavailable', "NFC didn't respond");
+});

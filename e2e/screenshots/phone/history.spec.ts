@@ -1,3 +1,4 @@
+import type { SyncRequest } from '@hushblock/api-client';
 import { addMinutes } from 'date-fns';
 
 import { uploadLockSession } from '../../harness/lock-sessions';
@@ -57,4 +58,41 @@ test('Empty History', async ({ phone, organisation, captureState }) => {
   await reopenApp(phone);
   await phone.getButton('Try again').waitFor({ state: 'hidden' });
   await captureState('history-empty', 'No locks yet');
+});
+
+test('A rejected lock with a clock change', async ({
+  phone,
+  organisation,
+  captureCrowdedState,
+}) => {
+  const block = await organisation.addBlock('Library');
+  await phone.page.route('**/sessions/sync', (route) => {
+    const { sessions } = route.request().postDataJSON() as SyncRequest;
+    const results = sessions.map(({ id }) => ({ id, status: 'rejected', code: 'block_not_found' }));
+    return route.fulfill({ json: { results, removed: false } });
+  });
+  await phone.setWallClock(getThursdayAt('09:02'));
+  await phone.setUpMember(organisation.administrator);
+  await phone.lockWithBlock(block);
+  await phone.advanceTime({ minutes: 25 });
+  await phone.setWallClock(getThursdayAt('11:00'));
+  await phone.unlockWithBlock(block);
+
+  await phone.openTab('History');
+  await captureCrowdedState('history-flags', 'Not accepted');
+
+  await phone.getButton(/Clock changed/).click();
+  await captureCrowdedState('history-flags-detail', 'The server refused this lock');
+});
+
+test('History that cannot be read', async ({ phone, organisation, captureState }) => {
+  await phone.page.evaluate(() => {
+    Object.assign(window.previewPhone?.adapters.storage ?? {}, {
+      getAllKeys: () => Promise.reject(new Error('The database is locked')),
+    });
+  });
+  await phone.setUpMember(organisation.administrator);
+
+  await phone.openTab('History');
+  await captureState('history-failed', "Couldn't load your history");
 });

@@ -18,3 +18,17 @@ test('Scanner', async ({ phone, organisation, captureState, captureCrowdedState 
   await phone.setDeviceState({ isCameraAvailable: false });
   await captureState('scanner-unavailable', 'Camera unavailable');
 });
+
+test('Scanner denied during a lock started by NFC', async ({
+  phone,
+  organisation,
+  captureState,
+}) => {
+  const block = await organisation.addBlock('Library');
+  await phone.setUpMember(organisation.administrator);
+  await phone.lockWithBlock(block);
+  await phone.setDeviceState({ cameraPermission: 'blocked' });
+
+  await phone.getButton('Use the QR instead').click();
+  await captureState('scanner-denied-locked', 'Tap with NFC instead');
+});

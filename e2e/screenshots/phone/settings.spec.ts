@@ -51,6 +51,10 @@ test('Essential apps', async ({ phone, organisation, captureState, captureCrowde
   await phone.app.getByRole('checkbox', { name: 'Glucose Monitor' }).click();
   await captureCrowdedState('essential-apps', '1 of 2 chosen');
 
+  await phone.getButton('Back').click();
+  await captureState('essential-apps-discard', 'Leave without saving?');
+  await phone.getButton('Keep choosing').click();
+
   await phone.app.getByRole('checkbox', { name: 'Hearing Aid' }).click();
   await phone.app.getByRole('searchbox').pressSequentially('phone');
   await captureState('essential-apps-no-match', 'No apps found');

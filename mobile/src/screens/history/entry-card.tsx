@@ -50,6 +50,7 @@ export function EntryCard({ entry, onPress }: EntryCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  outcome: { alignItems: 'flex-end', gap: 2 },
+  // The margin keeps it at the right edge when large text wraps it onto its own line.
+  outcome: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto' },
   flags: { flexWrap: 'wrap' },
 });
