@@ -2,7 +2,7 @@
 
 import asyncio
 import sys
-from datetime import datetime
+from datetime import UTC, datetime
 from random import Random
 from zoneinfo import ZoneInfo
 
@@ -25,7 +25,9 @@ async def main(timezone: str) -> None:
     async with create_session_factory(engine).begin() as db_session:
         existing_organisations = await db_session.exec(select(Organisation).limit(1))
         if existing_organisations.first() is None:
-            context = SeedContext(db_session, datetime.now(ZoneInfo(timezone)), Random(RANDOM_SEED))
+            context = SeedContext(
+                db_session, datetime.now(UTC), ZoneInfo(timezone), Random(RANDOM_SEED)
+            )
             await seed_school(context)
             await seed_family(context)
     await engine.dispose()

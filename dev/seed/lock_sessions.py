@@ -22,13 +22,14 @@ INTERRUPTION_PROBABILITY = 0.015
 def generate_history(
     context: SeedContext, device: Device, schedules: list[Schedule]
 ) -> Iterator[LockSession]:
+    today = context.now.astimezone(context.timezone).date()
     for days_ago in range(HISTORY_DAY_COUNT):
         if context.random.random() > ATTENDANCE_PROBABILITY:
             continue
-        day = context.now.date() - timedelta(days=days_ago)
+        day = today - timedelta(days=days_ago)
         for schedule in schedules:
-            start = datetime.combine(day, schedule.start_time, context.now.tzinfo)
-            end = datetime.combine(day, schedule.end_time, context.now.tzinfo)
+            start = datetime.combine(day, schedule.start_time, context.timezone)
+            end = datetime.combine(day, schedule.end_time, context.timezone)
             has_ended = end < context.now - ACTIVE_LESSON_ELAPSED_TIME
             if day.isoweekday() in schedule.weekdays and has_ended:
                 lock_session = build_lock_session(context, device, schedule, start, end)

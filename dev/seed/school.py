@@ -1,6 +1,6 @@
 """Riverside School: six classes, a teacher, a timetable and a lesson in progress."""
 
-from datetime import time, timedelta
+from datetime import time
 from itertools import islice
 
 from dev.seed.lock_sessions import build_active_lesson, generate_history
@@ -8,8 +8,10 @@ from dev.seed.records import (
     SeedContext,
     build_block,
     build_login_account,
+    build_schedule,
     create_devices,
     create_members,
+    create_organisation,
     save_records,
 )
 from dev.seed.students import generate_student_accounts
@@ -42,14 +44,9 @@ LESSON_TIMES = [
 
 
 async def seed_school(context: SeedContext) -> None:
-    school = Organisation(
-        name="Riverside School",
-        type=OrganisationType.SCHOOL,
-        timezone=str(context.now.tzinfo),
-        invite_code="K7MQ4XP2",
-        created_at=context.now - timedelta(days=45),
+    school = await create_organisation(
+        context, "Riverside School", OrganisationType.SCHOOL, invite_code="K7MQ4XP2", age_days=45
     )
-    await save_records(context, [school])
     administrator_account = build_login_account(school, "administrator")
     await create_members(context, school, [administrator_account], MemberRole.ADMIN)
     schedules = await create_blocks_and_schedules(context, school)
@@ -92,13 +89,7 @@ async def create_blocks_and_schedules(context: SeedContext, school: Organisation
         build_block(school, "Old gym", status=BlockStatus.RETIRED),
     ]
     schedules = [
-        Schedule(
-            organisation_id=school.id,
-            block_id=room.id,
-            weekdays=SCHOOL_WEEKDAYS,
-            start_time=start_time,
-            end_time=end_time,
-        )
+        build_schedule(room, SCHOOL_WEEKDAYS, start_time, end_time)
         for room in rooms
         for start_time, end_time in LESSON_TIMES
     ]
