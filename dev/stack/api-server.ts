@@ -99,9 +99,11 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
 }
 
 /** Adds the sample school and family, unless the database already has an organisation. */
-export async function seedDatabase(databaseUrl: string): Promise<void> {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  await runServerTool(['python', '-m', 'dev.seed', timeZone], databaseUrl);
+export async function seedDatabase(
+  databaseUrl: string,
+  timezone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+): Promise<void> {
+  await runServerTool(['python', '-m', 'dev.seed', timezone], databaseUrl);
 }
 
 async function runServerTool(command: string[], databaseUrl: string): Promise<void> {

@@ -6,13 +6,11 @@ import {
   type TokenRequest,
 } from '@hushblock/api-client';
 import { createClient } from '@hushblock/api-client/client';
-import pWaitFor from 'p-wait-for';
 
-import type { ReceivedEmail } from './preview-data';
+import { waitForSignInCode } from './inbox-client';
 
 const REDIRECT_URI = 'hushblock://sign-in';
 const VERIFICATION_TOKEN_PATTERN = /name="verification_token"\s+value="([^"]+)"/;
-const MAIL_TIMEOUT_MS = 20_000;
 
 export interface StackAddresses {
   serverUrl: string;
@@ -23,23 +21,6 @@ export interface NewAccount {
   email: string;
   displayName: string;
   password: string;
-}
-
-/** Newest first. */
-export async function listEmails(devToolsUrl: string, recipient: string): Promise<ReceivedEmail[]> {
-  const response = await fetch(`${devToolsUrl}/emails`);
-  const emails = (await response.json()) as ReceivedEmail[];
-  return emails.filter((email) => email.recipient === recipient);
-}
-
-export async function waitForSignInCode(devToolsUrl: string, recipient: string): Promise<string> {
-  return pWaitFor(
-    async () => {
-      const [latestEmail] = await listEmails(devToolsUrl, recipient);
-      return latestEmail?.signInCode ? pWaitFor.resolveWith(latestEmail.signInCode) : false;
-    },
-    { timeout: { milliseconds: MAIL_TIMEOUT_MS, message: `No sign-in code reached ${recipient}` } },
-  );
 }
 
 /** Creates `account` through the hosted page's forms, and returns what the app would exchange. */
@@ -72,8 +53,8 @@ export async function requestAuthorizationGrant(
     email,
     code: await waitForSignInCode(devToolsUrl, email),
   });
-  const [, verificationToken = ''] =
-    VERIFICATION_TOKEN_PATTERN.exec(await accountForm.text()) ?? [];
+  const verificationToken = VERIFICATION_TOKEN_PATTERN.exec(await accountForm.text())?.[1];
+  if (!verificationToken) throw new Error(`Sign-in for ${email} did not reach the account form`);
   const redirect = await submitForm('account', {
     verification_token: verificationToken,
     display_name: displayName,

@@ -4,8 +4,6 @@ import path from 'node:path';
 
 import { MailDev } from 'maildev';
 
-import type { ReceivedEmail } from './preview-data';
-
 const SIGN_IN_CODE_PATTERN = /\b\d{6}\b/;
 
 interface ParsedEmail {
@@ -13,6 +11,14 @@ interface ParsedEmail {
   subject: string;
   text?: string;
   html?: string;
+}
+
+export interface ReceivedEmail {
+  recipient: string;
+  subject: string;
+  text: string;
+  html: string;
+  signInCode: string | null;
 }
 
 export interface MailInbox {

@@ -4,14 +4,6 @@ export interface TestLogin {
   description: string;
 }
 
-export interface ReceivedEmail {
-  recipient: string;
-  subject: string;
-  text: string;
-  html: string;
-  signInCode: string | null;
-}
-
 export interface PreviewBlock {
   id: string;
   label: string;

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { waitForSignInCode } from '../../dev/stack/api-sign-in';
+import { waitForSignInCode } from '../../dev/stack/inbox-client';
 import { TEST_PASSWORD } from './accounts';
 import type { Backend } from './backend';
 

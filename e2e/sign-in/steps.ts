@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { waitForSignInCode } from '../../dev/stack/api-sign-in';
+import { waitForSignInCode } from '../../dev/stack/inbox-client';
 import type { Backend } from '../harness/backend';
 
 export interface SignInVisit {

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { listEmails } from '../../../dev/stack/api-sign-in';
+import { listEmails } from '../../../dev/stack/inbox-client';
 import { SERVER_DIRECTORY } from '../../../dev/stack/directories';
 import { saveScreenshots } from '../../harness/screenshots';
 import { test } from '../../sign-in/fixtures';
