@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import type { PlaywrightTestConfig, Project } from '@playwright/test';
@@ -5,6 +6,9 @@ import which from 'which';
 
 import { RUN_ID } from './run-directory';
 import { TIMEZONE } from './time';
+
+/** All workers share one server process. */
+const MAX_WORKER_COUNT = 4;
 
 function findChromium(): string {
   const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
@@ -23,6 +27,7 @@ export const baseConfig: PlaywrightTestConfig = {
   preserveOutput: 'failures-only',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: Math.min(Math.ceil(availableParallelism() / 2), MAX_WORKER_COUNT),
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },

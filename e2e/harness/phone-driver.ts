@@ -72,6 +72,11 @@ export class PhoneDriver {
     await expect(this.app.getByRole('heading', { name: /^(Tap|Scan) your block/ })).toBeVisible();
   }
 
+  /** The app rejects a block until it has stored that block's check value. */
+  async waitForBlockCheck({ label }: { label: string }) {
+    await expect.poll(() => this.dumpStorage()).toContain(label);
+  }
+
   async expectLocked() {
     await expect(this.app.getByText('Locked', { exact: true })).toBeVisible();
   }

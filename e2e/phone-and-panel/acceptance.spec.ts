@@ -1,6 +1,6 @@
 import { listLockSessionRows } from '../harness/lock-sessions';
 import { expect, test } from '../harness/member-fixtures';
-import { getYesterdayAt } from '../harness/time';
+import { getStartOfCurrentHour, getYesterdayAt } from '../harness/time';
 import { clickButton, confirmDialog, getRow } from '../panel/support/locators';
 
 // The other acceptance checks are in phone/.
@@ -12,6 +12,7 @@ test('Acceptance check 10: Release ends the lock with reason remote', async ({
   block,
 }) => {
   await adminPage.goto('/panel/live-locks');
+  await phone.setWallClock(getStartOfCurrentHour());
   await phone.setUpMember(member);
   await phone.lockWithBlock(block);
 

@@ -58,6 +58,7 @@ test('an administrator gets from an empty database to a phone locked by a printe
     await expect(phone.app.getByRole('heading', { name: 'Set up your phone' })).toBeVisible();
     await phone.setProtection({ accessibility: true, overlay: true });
     await phone.getButton('Continue').click();
+    await phone.waitForBlockCheck({ label: 'Room 14' });
   });
 
   await phone.getButton('Use the QR instead').click();

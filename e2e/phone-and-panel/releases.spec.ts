@@ -20,6 +20,7 @@ test('a release uncovers an app while Hushblock is not running', async ({
   block,
 }) => {
   await phone.lockWithBlock(block);
+  await expect(getRow(adminPage, member.displayName)).toBeVisible();
   await phone.reboot();
   await phone.openApp('social');
   await expect(phone.overlay).toBeVisible();

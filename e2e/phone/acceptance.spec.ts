@@ -4,7 +4,7 @@ import { createEmailAddress } from '../harness/accounts';
 import { listLockSessionRows } from '../harness/lock-sessions';
 import { expect, test } from '../harness/member-fixtures';
 import { signUpWithCode } from '../harness/sign-in-page';
-import { getYesterdayAt } from '../harness/time';
+import { getStartOfCurrentHour, getYesterdayAt } from '../harness/time';
 import { findRequestsNamingApps, recordRequests } from '../harness/traffic';
 
 // Checks 10 and 11 are in phone-and-panel/. Checks 3 and 4 see the fake lock module's overlay.
@@ -31,6 +31,7 @@ test('Acceptance check 2: Continue is disabled until accessibility is granted', 
 }) => {
   await phone.setProtection({ accessibility: false, overlay: true });
   await phone.signIn(member);
+  await expect(phone.getButton('Open settings')).toBeVisible();
   await expect(phone.getButton('Continue')).toBeDisabled();
 
   await phone.getButton('Open settings').click();
@@ -67,6 +68,9 @@ test('Acceptance check 4: the dialer and the SMS app are not covered', async ({
     ['dialer', 'Phone'],
     ['sms', 'Messages'],
   ] as const) {
+    await phone.openApp('social');
+    await expect(phone.overlay).toBeVisible();
+
     await phone.openApp(appName);
 
     await expect(phone.systemUi.getByRole('heading', { name: title })).toBeVisible();
@@ -97,6 +101,7 @@ test('Acceptance check 6: the same block ends the lock with reason tap', async (
   member,
   block,
 }) => {
+  await phone.setWallClock(getStartOfCurrentHour());
   await phone.setUpMember(member);
   await phone.lockWithBlock(block);
 
@@ -138,7 +143,7 @@ test('Acceptance check 8: a lock with no schedule times out after 12 hours', asy
   await phone.advanceTime({ hours: 12 });
 
   await phone.dismissLockEndedSheet();
-  await expect(await phone.findHistoryEntries(block)).toContainText(/12\sh.*Timeout/);
+  await expect(await phone.findHistoryEntries(block)).toContainText(/12\sh\W*Timeout/);
 });
 
 test('Acceptance check 9: a lock ends with its schedule at 15:00', async ({

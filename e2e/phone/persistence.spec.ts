@@ -27,7 +27,7 @@ test('a lock that expires while the app is not running ends at its deadline', as
   await phone.openApp('hushblock');
 
   await phone.dismissLockEndedSheet();
-  await expect(await phone.findHistoryEntries(block)).toContainText(/12\sh.*Timeout/);
+  await expect(await phone.findHistoryEntries(block)).toContainText(/12\sh\W*Timeout/);
 });
 
 test('History returns after a reinstall', async ({ phone, backend, member, block }) => {
@@ -42,10 +42,7 @@ test('History returns after a reinstall', async ({ phone, backend, member, block
   await expect(await phone.findHistoryEntries(block)).toContainText('Tap');
 });
 
-test('a locked phone opens on its lock after a restart with no network', async ({
-  phone,
-  block,
-}) => {
+test('a locked phone opens on its lock after a restart with no network', async ({ phone }) => {
   await phone.setDeviceState({ isOnline: false });
 
   await phone.page.reload();

@@ -24,6 +24,7 @@ test('the guide leads from Welcome to a covered app', async ({ phone, page, memb
   await guide.getByRole('button', { name: 'Grant both' }).click();
   await phone.getButton('Continue').click();
   await phone.expectUnlocked();
+  await phone.waitForBlockCheck(block);
   await guide.getByRole('button', { name: `Tap ${block.label}` }).click();
   await phone.expectLocked();
   await guide.getByRole('button', { name: 'Open Chatter' }).click();
