@@ -10,12 +10,13 @@ import { getPageQuery, usePagination } from '../../hooks/use-pagination';
 import { ORGANISATION_TYPES } from '../../utils/organisation-types';
 import { ConnectionBadge } from './connection-badge';
 import { LiveLocksCard } from './live-locks-card';
+import { LIVE_QUERY_OPTIONS } from './live-queries';
 import { LockSummary } from './lock-summary';
 import { ReleaseAllButton } from './release-all-button';
 import { ReleaseProgress } from './release-progress';
 import { ScopeFilters } from './scope-filters';
 import { useLiveLockScope } from './use-live-lock-scope';
-import { LIVE_QUERY_OPTIONS, useLiveUpdates } from './use-live-updates';
+import { useLiveUpdates } from './use-live-updates';
 
 /** Holds a whole class, and bounds the cost of a refetch in a large school. */
 const PAGE_SIZE = 50;

@@ -9,7 +9,7 @@ import { IconChip } from '../../components/icon-chip';
 import { QueryState } from '../../components/query-state';
 import { SectionCard } from '../../components/section-card';
 import { formatCount, formatNumber } from '../../utils/text';
-import { LIVE_QUERY_OPTIONS } from './use-live-updates';
+import { LIVE_QUERY_OPTIONS } from './live-queries';
 
 function ProgressSummary({ lockCount, endedCount }: BulkReleaseProgress): ReactElement {
   const waitingCount = lockCount - endedCount;
