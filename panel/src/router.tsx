@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import { createBrowserRouter, Navigate, type RouteObject } from 'react-router';
 
 import { NotFoundPage } from './pages/entry/not-found-page';
@@ -6,7 +7,6 @@ import { AccessGuard } from './shell/access-guard';
 import { AdminGuard } from './shell/admin-guard';
 import { FailureScreen } from './shell/failure-screen';
 import { LaunchScreen } from './shell/launch-screen';
-import type { ComponentType } from 'react';
 
 /** Each page is its own chunk, fetched on first visit. */
 function createLazyRoute(path: string, loadPage: () => Promise<ComponentType>): RouteObject {

@@ -1,6 +1,6 @@
+import { client } from '@hushblock/api-client/default-client';
 import { getProfileQueryKey } from '@hushblock/api-client/react-query';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { client } from '@hushblock/api-client/default-client';
 
 import { getErrorCode, isRetryableError } from './errors';
 

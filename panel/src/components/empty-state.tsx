@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import classes from './empty-state.module.css';
 
-export interface EmptyStateProps {
+interface EmptyStateProps {
   icon: Icon;
   title: string;
   titleOrder?: TitleOrder;

@@ -1,21 +1,12 @@
 import type { AuditDetails, AuditEntryPublic } from '@hushblock/api-client';
 
+import { formatReleaseScope } from '../../utils/release-scope';
 import { ROLE_LABELS } from '../../utils/roles';
 import { formatCount } from '../../utils/text';
 import { formatIsoDateRange } from '../../utils/time-formatter';
 
 interface AuditEvent extends Pick<AuditEntryPublic, 'action' | 'targetName'> {
   details: Partial<AuditDetails>;
-}
-
-function describeReleaseScope({
-  lockCount,
-  rosterName,
-  blockLabel,
-}: Partial<AuditDetails>): string {
-  const rosterText = rosterName ? ` in ${rosterName}` : '';
-  const blockText = blockLabel ? ` on ${blockLabel}` : '';
-  return `all locks${rosterText}${blockText} (${formatCount(lockCount ?? 0, 'phone')})`;
 }
 
 function describeRoleChange({ previousRole, role }: Partial<AuditDetails>): string {
@@ -32,7 +23,7 @@ export function describeAuditEntry({ action, targetName, details }: AuditEvent):
     case 'lock_released':
       return `Released ${target}`;
     case 'all_locks_released':
-      return `Released ${describeReleaseScope(details)}`;
+      return `Released ${formatReleaseScope(details)} (${formatCount(details.lockCount ?? 0, 'phone')})`;
     case 'member_removed':
       return `Removed ${target}`;
     case 'member_restored':

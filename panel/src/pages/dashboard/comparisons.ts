@@ -3,14 +3,18 @@ import { secondsInMinute } from 'date-fns/constants';
 import { formatMinutes } from '../../utils/duration';
 import { formatNumber } from '../../utils/text';
 
-export function comparePhoneCounts(count: number, previousCount: number, dayCount: number): string {
+export function describePhoneCountChange(
+  count: number,
+  previousCount: number,
+  dayCount: number,
+): string {
   const previousPeriod = dayCount === 1 ? 'the day before' : `the ${dayCount} days before`;
   const difference = count - previousCount;
   if (difference === 0) return `same as ${previousPeriod}`;
   return `${formatNumber(Math.abs(difference))} ${difference > 0 ? 'more' : 'fewer'} than ${previousPeriod}`;
 }
 
-export function compareAverageDurations(
+export function describeAverageChange(
   seconds: number | null,
   previousSeconds: number | null,
 ): string {

@@ -18,7 +18,7 @@ export function getToday(now: Date, timezone: string): string {
   return format(now, ISO_DATE_PATTERN, { in: tz(timezone) });
 }
 
-export function countDays({ startDate, endDate }: DateRange): number {
+function countDays({ startDate, endDate }: DateRange): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
 }
 

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { IconChip } from '../../components/icon-chip';
 import { formatSeconds } from '../../utils/duration';
 import { formatCount, formatNumber } from '../../utils/text';
-import { compareAverageDurations, comparePhoneCounts } from './comparisons';
+import { describeAverageChange, describePhoneCountChange } from './comparisons';
 import classes from './stat-cards.module.css';
 
 interface StatCardProps {
@@ -47,7 +47,7 @@ export function StatCards({ dashboard }: { dashboard: Dashboard }): ReactElement
         label="Phones locked"
         icon={Mobile}
         value={formatNumber(totals.lockedPhoneCount)}
-        note={comparePhoneCounts(
+        note={describePhoneCountChange(
           totals.lockedPhoneCount,
           previousTotals.lockedPhoneCount,
           days.length,
@@ -63,7 +63,7 @@ export function StatCards({ dashboard }: { dashboard: Dashboard }): ReactElement
         label="Average lock"
         icon={Clock}
         value={averageSeconds === null ? '–' : formatSeconds(averageSeconds)}
-        note={compareAverageDurations(averageSeconds, previousTotals.averageDurationSeconds)}
+        note={describeAverageChange(averageSeconds, previousTotals.averageDurationSeconds)}
       />
     </SimpleGrid>
   );

@@ -4,6 +4,7 @@ import { Unlock } from 'iconsax-reactjs';
 import type { ReactElement } from 'react';
 
 import { openConfirmation } from '../../components/dialogs/confirmation-dialog';
+import { formatReleaseScope } from '../../utils/release-scope';
 import { formatCount, formatNumber } from '../../utils/text';
 import type { LiveLockScope } from './use-live-lock-scope';
 
@@ -24,9 +25,9 @@ export function ReleaseAllButton({
   function confirmRelease(): void {
     const roster = filters?.rosters.find(({ id }) => id === rosterId);
     const block = filters?.blocks.find(({ id }) => id === blockId);
-    const scopeText = (roster ? ` in ${roster.name}` : '') + (block ? ` on ${block.name}` : '');
+    const scopeText = formatReleaseScope({ rosterName: roster?.name, blockLabel: block?.name });
     openConfirmation({
-      title: `Release all locks${scopeText}?`,
+      title: `Release ${scopeText}?`,
       consequence: hasKnownLocks
         ? `${formatCount(releasableCount, 'phone')} will unlock. So will any that locked offline, once it reconnects. To lock again, people tap a block.`
         : 'No phone is waiting for a release. Any that locked offline will unlock once it reconnects.',

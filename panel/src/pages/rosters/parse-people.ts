@@ -8,6 +8,7 @@ const SURROUNDING_SEPARATORS = /^[\s<>,;"]+|[\s<>,;"]+$/g;
 
 function parseLine(line: string): RosterEntryInput[] {
   const parts = line.split(EMAIL_PATTERN).map((part) => part.replace(SURROUNDING_SEPARATORS, ''));
+  // `parts` alternates between the text around the addresses and the addresses themselves.
   const names = parts.filter((_, index) => index % 2 === 0);
   const emails = parts.filter((_, index) => index % 2 === 1);
   const trailingName = emails.length === 1 ? names[1] : undefined;
