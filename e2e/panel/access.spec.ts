@@ -2,8 +2,9 @@ import { setRosterStaff, updateMember } from '@hushblock/api-client';
 
 import { uploadLockSession } from '../harness/lock-sessions';
 import type { TestMember, TestOrganisation } from '../harness/organisation';
+import { clickButton, confirmDialog } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { clickButton, confirmDialog, getRow } from './support/locators';
+import { getRow } from './support/locators';
 import { addRoster } from './support/records';
 
 async function addTeacher(organisation: TestOrganisation, student: TestMember) {

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { seedDatabase } from '../../dev/stack/api-server';
 import { type Backend, getSharedBackend, startBackend } from '../harness/backend';
 import { expect, test as base } from '../harness/fixtures';
+import { TIMEZONE } from '../harness/time';
 import { buildQueryStates, openPanelState, PANEL_STATES } from './states';
 import { PHONE_VIEWPORT } from './support/locators';
 
@@ -15,7 +16,7 @@ const test = base.extend<object, { seededBackend: Backend }>({
     async ({}, provide) => {
       const { backend, stopBackend } = await startBackend(getSharedBackend().previewUrl);
       try {
-        await seedDatabase(backend.databaseUrl);
+        await seedDatabase(backend.databaseUrl, TIMEZONE);
         await provide(backend);
       } finally {
         await stopBackend();

@@ -1,14 +1,9 @@
 import { saveBlockTag } from '@hushblock/api-client';
 
 import { uploadLockSession } from '../harness/lock-sessions';
+import { clickButton, clickDialogButton, confirmDialog, selectAction } from './support/actions';
 import { expect, test } from './support/fixtures';
-import {
-  clickButton,
-  clickDialogButton,
-  confirmDialog,
-  getDialog,
-  selectAction,
-} from './support/locators';
+import { getDialog } from './support/locators';
 
 test.beforeEach(({ adminPage }) => adminPage.goto('/panel/blocks'));
 
@@ -37,13 +32,20 @@ test('a refused label is quoted and the typed text is kept', async ({ adminPage:
   await expect(labelsInput).toHaveValue(`Library\n${longLabel}`);
 });
 
-test('a block shows its payload and whether a tag was written', async ({
+test('a block shows its identifier, QR code and payload', async ({ adminPage: page, block }) => {
+  const card = page.getByRole('region', { name: block.label });
+
+  await expect(card).toContainText(`ID ${block.id.slice(0, 8)}`);
+  await expect(card.getByLabel(`QR code for ${block.label}`)).toBeVisible();
+  await expect(card).toContainText(block.payload);
+});
+
+test('a block shows whether a tag was written', async ({
   adminPage: page,
   organisation,
   block,
 }) => {
   const card = page.getByRole('region', { name: block.label });
-  await expect(card).toContainText(block.payload);
   await expect(card).toContainText('No tag yet');
 
   await saveBlockTag({

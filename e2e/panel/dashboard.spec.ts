@@ -5,8 +5,9 @@ import type { Page } from '@playwright/test';
 
 import { uploadLockSession } from '../harness/lock-sessions';
 import { getYesterdayAt } from '../harness/time';
+import { clickDialogButton, confirmDialog, selectMenuItem } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { clickDialogButton, confirmDialog, getRow, selectMenuItem } from './support/locators';
+import { getRow } from './support/locators';
 
 function buildEndedLock(startTime: string, endTime: string) {
   return {

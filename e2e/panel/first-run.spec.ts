@@ -1,7 +1,7 @@
 import { createAccount } from '../harness/accounts';
 import { expect, test } from '../harness/fixtures';
 import { uploadLockSession } from '../harness/lock-sessions';
-import { clickButton, confirmDialog } from './support/locators';
+import { clickButton, confirmDialog } from './support/actions';
 
 test('a new account creates an organisation and gets the checklist', async ({
   backend,

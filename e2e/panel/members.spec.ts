@@ -1,37 +1,29 @@
-import { getOrganisation, getProfile, requestDeletion } from '@hushblock/api-client';
+import { getProfile, requestDeletion } from '@hushblock/api-client';
+import { subMinutes } from 'date-fns';
 
 import { uploadLockSession } from '../harness/lock-sessions';
+import { clickButton, clickDialogButton, confirmDialog, selectAction } from './support/actions';
 import { expect, test } from './support/fixtures';
-import {
-  clickButton,
-  clickDialogButton,
-  confirmDialog,
-  getDialog,
-  getRow,
-  selectAction,
-} from './support/locators';
-import { insertLockedMembers } from './support/records';
+import { getDialog, getRow } from './support/locators';
+import { insertLockedMembers, setLastContact } from './support/records';
 
-test('the invite code is copied to the clipboard', async ({ adminPage: page, organisation }) => {
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+test("a member's row shows the role, the phone and the last contact", async ({
+  adminPage: page,
+  backend,
+  block,
+  member,
+}) => {
+  const now = new Date();
+  await uploadLockSession(member, block);
+  await setLastContact(backend, member, subMinutes(now, 20));
+  await page.clock.setFixedTime(now);
+
   await page.goto('/panel/members');
 
-  await clickButton(page, 'Copy code');
-
-  await expect
-    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toBe(organisation.inviteCode);
-});
-
-test('a new invite code replaces the old one', async ({ adminPage: page, organisation }) => {
-  await page.goto('/panel/members');
-
-  await clickButton(page, 'New code');
-  await confirmDialog(page, 'Make new code');
-
-  const { data } = await getOrganisation({ client: organisation.administrator.client });
-  expect(data.inviteCode).not.toBe(organisation.inviteCode);
-  await expect(page.getByRole('region', { name: 'Invite' })).toContainText(data.inviteCode);
+  const row = getRow(page, member.displayName);
+  await expect(row.locator('[data-label=Role]')).toHaveText('Member');
+  await expect(row).toContainText('Android 16 · NFC');
+  await expect(row).toContainText('20 min ago');
 });
 
 test('a search from a later page finds a member, ignoring accents', async ({

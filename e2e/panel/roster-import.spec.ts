@@ -1,5 +1,6 @@
+import { clickButton, selectOption, uploadCsv } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { clickButton, getRow, selectOption, uploadCsv } from './support/locators';
+import { getRow } from './support/locators';
 
 const CSV =
   'Name;E-mail;Class\r\nZoë Müller;zoe@example.com;9B\r\nTom Baker;tom.example.com;9B\r\n';

@@ -1,8 +1,9 @@
 import { updateMember } from '@hushblock/api-client';
 
 import { uploadLockSession } from '../harness/lock-sessions';
+import { clickButton, confirmDialog, selectAction } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { clickButton, confirmDialog, getDialog, getRow, selectAction } from './support/locators';
+import { getDialog, getRow } from './support/locators';
 import { addRoster } from './support/records';
 
 const NOAH = { email: 'noah@example.com', displayName: 'Noah Silva' };

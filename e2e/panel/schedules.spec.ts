@@ -1,14 +1,14 @@
 import { createSchedule } from '@hushblock/api-client';
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support/fixtures';
 import {
   clickButton,
   clickDialogButton,
   confirmDialog,
   selectAction,
   selectOption,
-} from './support/locators';
+} from './support/actions';
+import { expect, test } from './support/fixtures';
 
 function getSlots(page: Page, weekday: string) {
   return page.getByRole('group', { name: weekday }).getByRole('button');

@@ -2,8 +2,9 @@ import { getOrganisation } from '@hushblock/api-client';
 import type { Page } from '@playwright/test';
 
 import { uploadLockSession } from '../harness/lock-sessions';
+import { clickButton, clickDialogButton, confirmDialog } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { clickButton, clickDialogButton, confirmDialog, getDialog } from './support/locators';
+import { getDialog } from './support/locators';
 
 async function submitDeletion(page: Page, typedName: string) {
   await clickButton(page, 'Delete organisation');

@@ -1,7 +1,8 @@
 import { listLockSessionRows } from '../harness/lock-sessions';
 import { expect, test } from '../harness/member-fixtures';
 import { getStartOfCurrentHour, getYesterdayAt } from '../harness/time';
-import { clickButton, confirmDialog, getRow } from '../panel/support/locators';
+import { clickButton, confirmDialog } from '../panel/support/actions';
+import { getRow } from '../panel/support/locators';
 
 // The other acceptance checks are in phone/.
 

@@ -4,7 +4,8 @@ import { PNG } from 'pngjs';
 
 import { expect, test } from '../harness/fixtures';
 import { signUpWithCode } from '../harness/sign-in-page';
-import { clickButton, confirmDialog, getRow } from '../panel/support/locators';
+import { clickButton, confirmDialog } from '../panel/support/actions';
+import { getRow } from '../panel/support/locators';
 
 test.use({ hasOwnBackend: true });
 

@@ -1,5 +1,6 @@
 import { expect, test } from '../harness/member-fixtures';
-import { clickButton, confirmDialog, getRow } from '../panel/support/locators';
+import { clickButton, confirmDialog } from '../panel/support/actions';
+import { getRow } from '../panel/support/locators';
 
 // A proxy can block the event stream. The release then waits for the phone's next fetch.
 test.beforeEach(async ({ phone, adminPage, member, block }) => {

@@ -4,9 +4,9 @@ import {
   clickButton,
   clickDialogButton,
   confirmDialog,
-  getRow,
   selectAction,
-} from '../panel/support/locators';
+} from '../panel/support/actions';
+import { getRow } from '../panel/support/locators';
 
 test.beforeEach(async ({ phone, adminPage, member }) => {
   await adminPage.goto('/panel/live-locks');

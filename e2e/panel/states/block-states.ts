@@ -1,4 +1,5 @@
-import { clickButton, clickDialogButton, getDialog, selectAction } from '../support/locators';
+import { clickButton, clickDialogButton, selectAction } from '../support/actions';
+import { getDialog } from '../support/locators';
 import { createSchoolLogin, LONGEST_LABEL, type PanelState } from './panel-state';
 
 const getLongLabelLogin = createSchoolLogin((school) => school.addBlock(LONGEST_LABEL));

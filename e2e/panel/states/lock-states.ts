@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { uploadLockSession } from '../../harness/lock-sessions';
 import type { TestOrganisation } from '../../harness/organisation';
-import { clickButton, confirmDialog, selectMenuItem, selectOption } from '../support/locators';
+import { clickButton, confirmDialog, selectMenuItem, selectOption } from '../support/actions';
 import { createSchoolLogin, LONGEST_LABEL, type PanelState } from './panel-state';
 
 async function selectClass(page: Page) {

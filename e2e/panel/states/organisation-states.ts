@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { uploadLockSession } from '../../harness/lock-sessions';
 import type { TestOrganisation } from '../../harness/organisation';
-import { clickButton, selectAction, uploadCsv } from '../support/locators';
+import { clickButton, selectAction, uploadCsv } from '../support/actions';
 import { createSchoolLogin, type PanelState } from './panel-state';
 
 const CSV_WITH_PROBLEMS = `Name;Email;Class

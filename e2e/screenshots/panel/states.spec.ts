@@ -1,7 +1,8 @@
 import { test } from '../../harness/fixtures';
 import { saveScreenshots } from '../../harness/screenshots';
 import { buildQueryStates, openPanelState, PANEL_STATES } from '../../panel/states';
-import { clickButton, PHONE_VIEWPORT } from '../../panel/support/locators';
+import { clickButton } from '../../panel/support/actions';
+import { PHONE_VIEWPORT } from '../../panel/support/locators';
 
 const LIST_PAGE_PATHS = [
   'dashboard',
