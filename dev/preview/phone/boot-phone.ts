@@ -19,13 +19,15 @@ function saveState(state: FakePhoneState): void {
 
 /** Restores the fake phone from `localStorage`, and saves it there on every change. */
 export function bootPhone(): PreviewPhone {
+  const { seededPhoneState } = window.parent;
   const phone = createFakeAdapters({
     createUuid: () => crypto.randomUUID(),
     httpTransport: getAdapter('xhr'),
     signInBrowser: popupSignInBrowser,
-    initialState: loadState(),
+    initialState: seededPhoneState ?? loadState(),
   });
-  const subscriptions = Object.values(phone.stores).map((store) =>
+  const savedStores = seededPhoneState ? [] : Object.values(phone.stores);
+  const subscriptions = savedStores.map((store) =>
     store.subscribe(() => saveState(phone.exportState())),
   );
   startBackgroundTasks(phone);

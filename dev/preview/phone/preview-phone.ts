@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { FakePhone } from '../../fake-adapters';
+import type { FakePhone, FakePhoneState } from '../../fake-adapters';
 
 export const SAFE_AREA_INSETS = { top: 40, right: 0, bottom: 20, left: 0 };
 
@@ -15,6 +15,8 @@ declare global {
   interface Window {
     /** Set on the outer page while the iframe is running. */
     previewPhone?: PreviewPhone;
+    /** If the outer page sets this, the phone boots from it and saves nothing. */
+    seededPhoneState?: FakePhoneState;
   }
 }
 
