@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { uploadLockSession } from '../harness/lock-sessions';
+import { clickButton, confirmDialog } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { getDialog, getRow } from './support/locators';
 
@@ -59,3 +60,27 @@ test('closing a dialog returns focus to the menu that opened it', async ({ admin
 
   await expect(menuButton).toBeFocused();
 });
+
+test('Escape keeps a dialog with typed text open', async ({ adminPage: page }) => {
+  await page.goto('/panel/blocks');
+  await clickButton(page, 'Add blocks');
+  await getDialog(page).getByLabel('Labels').fill('Library');
+
+  await page.keyboard.press('Escape');
+
+  await confirmDialog(page, 'Add block');
+  await expect(page.getByRole('region', { name: 'Library' })).toBeVisible();
+});
+
+for (const buttonName of ['Cancel', 'Close']) {
+  test(`${buttonName} discards a dialog's typed text`, async ({ adminPage: page }) => {
+    await page.goto('/panel/blocks');
+    await clickButton(page, 'Add blocks');
+    await getDialog(page).getByLabel('Labels').fill('Library');
+
+    await confirmDialog(page, buttonName);
+
+    await clickButton(page, 'Add blocks');
+    await expect(getDialog(page).getByLabel('Labels')).toHaveValue('');
+  });
+}

@@ -1,12 +1,12 @@
 import { Button, Flex, Stack } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 
 import { getFieldErrors, quoteListItemErrors } from '../../api/errors';
 import { showSuccess } from '../../utils/notifications';
 import { FormError } from '../form-error';
-import { closeDialog } from './open-dialog';
+import { closeDialog, setCloseOnEscape } from './open-dialog';
 
 interface DialogFormProps<Values extends object> {
   form: UseFormReturnType<Values>;
@@ -36,6 +36,10 @@ export function DialogForm<Values extends object>({
     },
     onError: (error) => form.setErrors(quoteListItemErrors(getFieldErrors(error), listItems)),
   });
+
+  // Escape must not discard input. A layout effect applies this before the next key press.
+  const isDirty = form.isDirty();
+  useLayoutEffect(() => setCloseOnEscape(!isDirty), [isDirty]);
 
   // A callback passed to `mutate` is skipped after unmount, so it cannot close a later dialog.
   const submitForm = form.onSubmit((values) => mutation.mutate(values, { onSuccess: closeDialog }));
