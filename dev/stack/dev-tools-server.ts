@@ -37,6 +37,8 @@ export async function startDevToolsServer(options: DevToolsServerOptions): Promi
       (error: unknown) => response.writeHead(500).end(String(error)),
     );
   });
+  // Only clients close idle connections, so none is closed just as a client reuses it.
+  server.keepAliveTimeout = 0;
   await once(server.listen(options.port, '127.0.0.1'), 'listening');
 
   return {
