@@ -6,6 +6,8 @@ import { ROOT_DIRECTORY, SERVER_DIRECTORY } from './directories';
 const DEVELOPMENT_SECRET_KEY = 'development-only-secret-key-for-loopback-servers';
 const STARTUP_TIMEOUT_MS = 120_000;
 const STARTUP_POLL_INTERVAL_MS = 200;
+// At uvicorn's own default of 5 s, the server can close a connection just as Node reuses it.
+const DEFAULT_UVICORN_ARGUMENTS = ['--timeout-keep-alive', '600'];
 
 export interface ApiServerOptions {
   databaseUrl: string;
@@ -58,7 +60,7 @@ export async function startApiServer(options: ApiServerOptions): Promise<ApiServ
   const url = `http://localhost:${options.port}`;
   const serverArguments = [
     ...buildServerArguments(options.port, options.applicationFactory),
-    ...(options.uvicornArguments ?? []),
+    ...(options.uvicornArguments ?? DEFAULT_UVICORN_ARGUMENTS),
   ];
   const subprocess = execa('poetry', serverArguments, {
     cwd: SERVER_DIRECTORY,

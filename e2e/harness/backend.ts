@@ -44,8 +44,6 @@ export async function startBackend(previewUrl: string) {
       smtpPort,
       previewUrl,
       settings,
-      // At the default of 5 s, the server can close a connection just as Node reuses it.
-      uvicornArguments: ['--timeout-keep-alive', '600'],
     });
     cleanups.push(server.stopServer);
 
