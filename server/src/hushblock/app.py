@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 
@@ -20,11 +21,16 @@ from hushblock.settings import Settings
 from hushblock.sign_in.pages import mount_sign_in_assets
 from hushblock.sign_in.router import router as sign_in_router
 
+# Thousands of open streams and queued requests make a full collection slow. At Python 3.11's
+# default of 700 allocations, collections delay a bulk release by seconds.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def create_app(
     settings: Settings | None = None, clock: Clock = get_utc_now, jobs: Sequence[Job] = ALL_JOBS
 ) -> FastAPI:
     configure_logging()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     context = create_context(settings or Settings(), clock)
 
     @asynccontextmanager
