@@ -21,8 +21,8 @@ class AppContext:
 
 def create_context(settings: Settings, clock: Clock) -> AppContext:
     engine = create_engine(settings)
-    # One connection stays available to the panel during a burst of phone requests.
-    phone_request_semaphore = asyncio.Semaphore(settings.database_pool_size - 1)
+    # The other half of the pool stays available to the panel during a burst of phone requests.
+    phone_request_semaphore = asyncio.Semaphore(settings.database_pool_size // 2)
     return AppContext(
         settings, clock, engine, create_session_factory(engine), phone_request_semaphore
     )

@@ -46,7 +46,6 @@ RECORD_DEVICE_CONTACT = (
     )
     .values(last_seen_at=bindparam("now"))
 )
-POLL_RELEASES = SELECT_PENDING_RELEASES.add_cte(RECORD_DEVICE_CONTACT.cte())
 
 SELECT_RELEASED_SESSION_IDS = select(ReleaseCommand.lock_session_id).where(IS_ACKNOWLEDGED)
 END_ACKNOWLEDGED_SESSIONS = END_RELEASED_SESSIONS.where(
@@ -68,26 +67,32 @@ async def list_pending_releases(
     db_session: AsyncSession, caller: Caller, query: PendingReleasesQuery, now: datetime
 ) -> PendingReleases:
     caller = replace(caller, device_id=caller.device_id or query.device_id)
-    if query.active_session_id is not None:
-        await record_active_session(db_session, caller, query.active_session_id, now)
+    lock_session_id = query.active_session_id
+    releases = await load_pending_releases(db_session, caller)
+    # Delivering a command writes nothing, because a whole school fetches one at the same time.
+    # The upload that follows records the contact.
+    if any(release.session_id == lock_session_id for release in releases):
+        return PendingReleases(releases=releases)
+
+    if lock_session_id and await keep_session_active(db_session, caller, lock_session_id, now):
+        await apply_earlier_bulk_releases(db_session, caller)
+        await publish_live_locks_change(db_session, caller.organisation_id)
+        releases = await load_pending_releases(db_session, caller)
 
     connection = await db_session.connection()
-    rows = await connection.execute(
-        POLL_RELEASES, {**build_ownership_parameters(caller), "now": now}
+    await connection.execute(
+        RECORD_DEVICE_CONTACT, {**build_ownership_parameters(caller), "now": now}
     )
-    releases = [
-        PendingRelease(id=release_id, session_id=lock_session_id, issued_at=issued_at)
-        for release_id, lock_session_id, issued_at in rows
-    ]
     return PendingReleases(releases=releases)
 
 
-async def record_active_session(
-    db_session: AsyncSession, caller: Caller, lock_session_id: UUID, now: datetime
-) -> None:
-    if await keep_session_active(db_session, caller, lock_session_id, now):
-        await apply_earlier_bulk_releases(db_session, caller)
-        await publish_live_locks_change(db_session, caller.organisation_id)
+async def load_pending_releases(db_session: AsyncSession, caller: Caller) -> list[PendingRelease]:
+    connection = await db_session.connection()
+    rows = await connection.execute(SELECT_PENDING_RELEASES, build_ownership_parameters(caller))
+    return [
+        PendingRelease(id=release_id, session_id=lock_session_id, issued_at=issued_at)
+        for release_id, lock_session_id, issued_at in rows
+    ]
 
 
 async def acknowledge_releases(
