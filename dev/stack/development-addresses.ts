@@ -29,7 +29,7 @@ Hushblock is running. Press Ctrl-C to stop it.
   App preview           ${URLS.preview}
   Web panel             ${URLS.panel}
   Mail inbox            ${URLS.inbox}
-  Server                ${URLS.server}
+  API                   ${URLS.server}/openapi.json
   Metro, for a phone    ${URLS.metro}
 
 Test logins. Use the password "${testLogins.password}", or the code in the mail inbox.
