@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import type { PreviewOrganisation } from '../../stack/preview-data';
 import { ShowQrButton, TapButton } from './read-buttons';
 import { Card, CopyButton, Row, Select } from './ui';
+import { usePhoneOrganisation } from './use-phone-organisation';
 
 const FOREIGN_TAG_TEXT = 'https://example.com/bus-pass';
 
@@ -12,7 +13,8 @@ export function BlocksCard({
   organisations: PreviewOrganisation[];
 }): ReactElement {
   const [selectedId, setSelectedId] = useState<string>();
-  const organisation = organisations.find(({ id }) => id === selectedId) ?? organisations[0];
+  const phoneOrganisation = usePhoneOrganisation(organisations);
+  const organisation = organisations.find(({ id }) => id === selectedId) ?? phoneOrganisation;
 
   return (
     <Card title="Blocks and codes" icon="block">

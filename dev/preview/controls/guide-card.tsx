@@ -6,12 +6,13 @@ import { usePhone } from '../page/phone-context';
 import styles from './guide-card.module.css';
 import { TapButton } from './read-buttons';
 import { Card, CopyButton, Note, PillButton, Row } from './ui';
+import { usePhoneOrganisation } from './use-phone-organisation';
 
 export function GuideCard({ data }: { data: PreviewData }): ReactElement {
   const { controls } = usePhone();
   const { testLogins, testPassword, latestSignInCode, organisations } = data;
   const [login] = testLogins;
-  const [organisation] = organisations;
+  const organisation = usePhoneOrganisation(organisations);
   const block = organisation?.blocks.find(({ status }) => status === 'active');
 
   function grantPermissions(): void {
