@@ -16,6 +16,20 @@ it('opens Home without waiting for the server', async () => {
   expect(app.stage).toBe('home');
 });
 
+it('opens Home during a lock when the tokens are lost and storage is full', async () => {
+  silenceWarnings();
+  const { app, blocks, controls, stores } = await launchMemberApp();
+  controls.tapTag(blocks.library.payload);
+  await flushPromises();
+  stores.secureStorage.setState({}, true);
+  controls.setDeviceState({ isStorageFull: true });
+
+  await app.restartApp();
+
+  expect(app.services.stores.launch.getState().status).toBe('ready');
+  expect(app.stage).toBe('home');
+});
+
 it('asks for an update when storage is from a later release', async () => {
   silenceWarnings();
   const testApp = createTestApp({ storage: { lock: '{"formatVersion":2,"value":{}}' } });

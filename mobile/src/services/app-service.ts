@@ -18,9 +18,12 @@ async function loadStores({ adapters, stores }: ServiceContext): Promise<void> {
   await installation.updateState((state) =>
     state.deviceId ? state : { ...state, deviceId: adapters.createUuid() },
   );
-  // Android can invalidate the keystore key that protects the tokens.
-  const hasTokens = credentials.getState().tokens !== null;
-  await account.updateState((state) =>
+}
+
+/** Android can invalidate the keystore key that protects the tokens. */
+function expireSignInWithoutTokens({ stores }: ServiceContext): Promise<void> {
+  const hasTokens = stores.credentials.getState().tokens !== null;
+  return stores.account.updateState((state) =>
     isSignedIn(state) && !hasTokens ? { ...state, isSignInExpired: true } : state,
   );
 }
@@ -40,8 +43,8 @@ export function createAppService(context: ServiceContext, services: EventTargets
       return;
     }
     // Full storage must not keep a locked member from the reader. Every read reconciles again.
-    await services.lock
-      .reconcileLockState()
+    await expireSignInWithoutTokens(context)
+      .then(services.lock.reconcileLockState)
       .catch((error: unknown) => console.warn('Reconciling at launch failed', error));
     if (isStarted) unsubscribe ??= subscribeToEvents(context, services);
     launch.setState({ status: 'ready' });
