@@ -28,7 +28,10 @@ async def list_pending_releases(
     query: Annotated[PendingReleasesQuery, Query()],
     now: Now,
 ) -> PendingReleases:
-    """List the releases of the caller's active locks, and record the device's last contact."""
+    """List the releases of the caller's active locks.
+
+    Records the last contact of the device, unless a release of `activeSessionId` is pending.
+    """
     return await delivery.list_pending_releases(db_session, caller, query, now)
 
 
