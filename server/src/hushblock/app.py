@@ -21,8 +21,8 @@ from hushblock.settings import Settings
 from hushblock.sign_in.pages import mount_sign_in_assets
 from hushblock.sign_in.router import router as sign_in_router
 
-# Thousands of open streams and queued requests make a full collection slow. At Python 3.11's
-# default of 700 allocations, collections delay a bulk release by seconds.
+# Thousands of open streams and queued requests make a full collection slow, so collect less often
+# than Python 3.11's default of every 700 allocations.
 GC_ALLOCATION_THRESHOLD = 50_000
 
 
